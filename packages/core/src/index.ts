@@ -1,0 +1,11 @@
+export * from "./competition";
+export * from "./leaderboard";
+export * from "./limits";
+export * from "./match";
+export * from "./names";
+export * from "./placements";
+export * from "./rating/params";
+export * from "./rating/predictions";
+export * from "./rating/rate-match";
+export * from "./rating/system";
+export type { RatingState, RatingSystem } from "./rating/types";

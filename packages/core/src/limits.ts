@@ -1,0 +1,23 @@
+/** Input limits that the app's forms and the server's schemas share. */
+export const LIMITS = {
+  competitionNameLength: 60,
+  descriptionLength: 500,
+  playerNameLength: 40,
+  displayNameLength: 40,
+  voidReasonLength: 200,
+  emailLength: 254,
+  usernameMinLength: 3,
+  usernameLength: 30,
+  passwordMinLength: 8,
+  passwordLength: 200,
+  resetCodeLength: 8,
+  resetCodeMinutes: 15,
+  deletionGraceDays: 14,
+  playersPerCompetition: 10_000,
+  participantsPerMatch: 500,
+  matchesPerBatch: 1_000,
+  participantsPerBatch: 10_000,
+  scoreMagnitude: 1e12,
+  futureMinutes: 5,
+  earliestYear: 1800,
+} as const;

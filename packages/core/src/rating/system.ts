@@ -1,0 +1,16 @@
+import { createEloSystem } from "./elo";
+import { createGlicko1System } from "./glicko1";
+import { createGlicko2System } from "./glicko2";
+import { DEFAULT_PARAMS, type RatingConfig } from "./params";
+import type { RatingSystem } from "./types";
+
+export function createRatingSystem({ system, params }: RatingConfig): RatingSystem {
+  switch (system) {
+    case "elo":
+      return createEloSystem({ ...DEFAULT_PARAMS.elo, ...params });
+    case "glicko1":
+      return createGlicko1System({ ...DEFAULT_PARAMS.glicko1, ...params });
+    case "glicko2":
+      return createGlicko2System({ ...DEFAULT_PARAMS.glicko2, ...params });
+  }
+}
