@@ -1,0 +1,10 @@
+import "@expo/metro-runtime";
+import { registerRootComponent } from "expo";
+import { TextInput } from "react-native";
+import { App } from "@/App";
+import { browserServices } from "./browserServices";
+
+// BottomSheetTextInput calls this on blur, and react-native-web lacks it.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+
+registerRootComponent(() => <App services={browserServices} />);
