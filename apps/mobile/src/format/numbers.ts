@@ -1,0 +1,66 @@
+const minusSign = "\u2212";
+
+/** Formats a score or parameter as entered, with a true minus sign. */
+export function formatNumber(value: number): string {
+  return String(value).replace("-", minusSign);
+}
+
+export function formatRating(rating: number): string {
+  return formatNumber(Math.round(rating));
+}
+
+export function formatRd(rd: number): string {
+  return `RD ${Math.round(rd)}`;
+}
+
+/** Subtracts the rounded ratings, so that the before, after and change on a screen add up. */
+export function getDisplayedChange(before: number, after: number): number {
+  return Math.round(after) - Math.round(before);
+}
+
+export function formatChange(change: number): string {
+  if (change === 0) return "±0";
+  return change > 0 ? `+${change}` : formatNumber(change);
+}
+
+/** The screen-reader form of formatChange. */
+export function describeChange(change: number): string {
+  if (change === 0) return "unchanged";
+  return `${change > 0 ? "up" : "down"} ${Math.abs(change)}`;
+}
+
+export function formatPercent(probability: number): string {
+  return `${Math.round(probability * 100)}%`;
+}
+
+// Hermes has no Intl.PluralRules.
+export function formatOrdinal(rank: number): string {
+  const isTeen = rank % 100 >= 11 && rank % 100 <= 13;
+  const suffix = isTeen ? "th" : (["th", "st", "nd", "rd"][rank % 10] ?? "th");
+  return `${rank}${suffix}`;
+}
+
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+}
+
+/** Parses a decimal with a point or a comma. Returns null unless the whole text is a number. */
+export function parseDecimal(text: string): number | null {
+  const normalizedText = text.trim().replace(",", ".").replace(minusSign, "-");
+  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
+}
+
+export type WinRecord = { wins: number; draws: number; losses: number };
+
+export function formatRecord({ wins, draws, losses }: WinRecord): string {
+  return `${wins}–${draws}–${losses}`;
+}
+
+/** The screen-reader form of formatRecord. */
+export function describeRecord({ wins, draws, losses }: WinRecord): string {
+  return [
+    formatCount(wins, "win"),
+    formatCount(draws, "draw"),
+    formatCount(losses, "loss", "losses"),
+  ].join(", ");
+}

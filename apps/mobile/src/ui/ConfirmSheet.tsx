@@ -1,0 +1,60 @@
+import type { ReactElement, ReactNode } from "react";
+import { Button } from "./Button";
+import { Notice } from "./Notice";
+import { Sheet } from "./Sheet";
+
+type ConfirmSheetProps = {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  onConfirm: () => void;
+  onClose: () => void;
+  isDestructive?: boolean;
+  isLoading?: boolean;
+  isConfirmDisabled?: boolean;
+  requiresConnection?: boolean;
+  /** Why the last attempt failed. */
+  error?: string;
+  children?: ReactNode;
+};
+
+export function ConfirmSheet({
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = "Cancel",
+  onConfirm,
+  onClose,
+  isDestructive = false,
+  isLoading = false,
+  isConfirmDisabled = false,
+  requiresConnection = true,
+  error,
+  children,
+}: ConfirmSheetProps): ReactElement {
+  return (
+    <Sheet
+      title={title}
+      message={message}
+      onClose={onClose}
+      isDismissible={!isLoading}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? "danger" : "primary"}
+            isLoading={isLoading}
+            isDisabled={isConfirmDisabled}
+            requiresConnection={requiresConnection}
+            onPress={onConfirm}
+          />
+          <Button label={cancelLabel} variant="text" isDisabled={isLoading} onPress={onClose} />
+        </>
+      }
+    >
+      {children}
+      {error !== undefined && <Notice tone="error" message={error} onRetry={onConfirm} />}
+    </Sheet>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { KeyboardStickyView } from "react-native-keyboard-controller";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, spacing } from "@/theme";
+import { OfflineBanner } from "./OfflineBanner";
+
+type ScreenProps = {
+  header?: ReactNode;
+  /** Pinned to the bottom, and above the keyboard while that is open. */
+  footer?: ReactNode;
+  /** Extends the panel colour under the status bar, for a screen that starts with a panel. */
+  hasPanelTop?: boolean;
+  children: ReactNode;
+};
+
+export function Screen({
+  header,
+  footer,
+  hasPanelTop = false,
+  children,
+}: ScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View
+      style={[
+        styles.screen,
+        { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
+      ]}
+    >
+      <View style={[hasPanelTop && styles.panelTop, { height: insets.top }]} />
+      <OfflineBanner />
+      {header}
+      <View style={styles.body}>{children}</View>
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+          <View style={styles.footer}>{footer}</View>
+        </KeyboardStickyView>
+      ) : null}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  panelTop: { backgroundColor: colors.panel },
+  body: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+}));

@@ -1,0 +1,76 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, spacing } from "@/theme";
+import { SheetFrame } from "./SheetFrame";
+import { Text } from "./Text";
+
+type SheetProps = {
+  /** Called when the user dismisses the sheet. The caller must then unmount it. */
+  onClose: () => void;
+  title?: string;
+  message?: string;
+  /** False ignores a swipe and a tap outside, to protect typed text or a running request. */
+  isDismissible?: boolean;
+  /** Buttons that stay in view while tall content scrolls. */
+  footer?: ReactNode;
+  children?: ReactNode;
+};
+
+/** A bottom sheet as tall as its content. It is open while it is mounted. */
+export function Sheet({
+  onClose,
+  title,
+  message,
+  isDismissible,
+  footer,
+  children,
+}: SheetProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = insets.bottom + spacing.md;
+
+  return (
+    <SheetFrame onClose={onClose} isDismissible={isDismissible}>
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        {/* The sheet takes its height from the scroll content, so that includes the footer's. */}
+        <View style={[styles.content, { marginBottom: footer ? footerHeight : bottomPadding }]}>
+          {title !== undefined && (
+            <View style={styles.heading}>
+              <Text role="heading" variant="heading">
+                {title}
+              </Text>
+              {message !== undefined && <Text color="textMuted">{message}</Text>}
+            </View>
+          )}
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomPadding }]}
+        >
+          {footer}
+        </View>
+      ) : null}
+    </SheetFrame>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  heading: { gap: spacing.xs },
+  footer: {
+    position: "absolute",
+    right: 0,
+    bottom: 0,
+    left: 0,
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.sheet,
+  },
+}));

@@ -1,0 +1,131 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from "@gorhom/bottom-sheet";
+import { useFocusEffect } from "expo-router";
+import { use, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createThemedStyles, radii, spacing } from "@/theme";
+import { OpenSheetCountContext } from "./SheetProvider";
+import { IsInSheetContext } from "./TextInput";
+
+const fullHeightSnapPoints = ["100%"];
+
+type SheetFrameProps = {
+  onClose: () => void;
+  isDismissible?: boolean;
+  isFullHeight?: boolean;
+  children: ReactNode;
+};
+
+/**
+ * A bottom sheet without content layout, for a virtualized list. It is open while it is mounted.
+ * For anything else use Sheet.
+ */
+export function SheetFrame({
+  onClose,
+  isDismissible = true,
+  isFullHeight = false,
+  children,
+}: SheetFrameProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const changeOpenSheetCount = use(OpenSheetCountContext);
+  const sheetRef = useRef<BottomSheetModal>(null);
+
+  useEffect(() => {
+    const sheet = sheetRef.current;
+    Keyboard.dismiss();
+    sheet?.present();
+    changeOpenSheetCount(1);
+    return () => {
+      Keyboard.dismiss();
+      sheet?.dismiss();
+      changeOpenSheetCount(-1);
+    };
+  }, [changeOpenSheetCount]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS !== "android") return;
+      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <BottomSheetModal
+      ref={sheetRef}
+      // onDismiss also fires after an unmount, when onClose would close the next sheet.
+      onDismiss={() => sheetRef.current && onClose()}
+      stackBehavior="push"
+      snapPoints={isFullHeight ? fullHeightSnapPoints : undefined}
+      enableDynamicSizing={!isFullHeight}
+      enablePanDownToClose={isDismissible}
+      topInset={insets.top + spacing.md}
+      keyboardBlurBehavior="restore"
+      // The default merges the sheet's content into one accessibility element.
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      backdropComponent={isDismissible ? DismissingBackdrop : InertBackdrop}
+      backgroundComponent={Background}
+      handleIndicatorStyle={styles.handleIndicator}
+    >
+      <IsInSheetContext value>
+        <View role="dialog" onAccessibilityEscape={onClose} style={styles.content}>
+          {children}
+        </View>
+      </IsInSheetContext>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop({
+  style,
+  ...props
+}: BottomSheetBackdropProps & { pressBehavior: "close" | "none" }): ReactElement {
+  const styles = useStyles();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.55}
+      accessibilityLabel="Close sheet"
+      accessibilityHint=""
+      style={[style, styles.backdrop]}
+    />
+  );
+}
+
+function DismissingBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} pressBehavior="close" />;
+}
+
+function InertBackdrop(props: BottomSheetBackdropProps): ReactElement {
+  return <Backdrop {...props} pressBehavior="none" />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  const styles = useStyles();
+  return <View style={[style, styles.background]} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  backdrop: { backgroundColor: colors.backdrop },
+  background: {
+    pointerEvents: "none",
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.sheet,
+  },
+  handleIndicator: { width: 40, backgroundColor: colors.border },
+  content: { flex: 1 },
+}));

@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
+import { textVariants, useColors, type ColorName, type TextVariant } from "@/theme";
+
+export type TextProps = NativeTextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: "left" | "center" | "right";
+};
+
+// Display sizes are already large, so they scale less than sentences, as the system's do.
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  title: 1.3,
+  heading: 1.5,
+  numberHero: 1.2,
+  numberLarge: 1.3,
+  number: 1.5,
+  delta: 1.5,
+  label: 1.6,
+  button: 1.5,
+};
+
+export function Text({
+  variant = "body",
+  color = "text",
+  align,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const colors = useColors();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}
