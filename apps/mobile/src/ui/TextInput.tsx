@@ -11,7 +11,7 @@ export const IsInSheetContext = createContext(false);
 export type TextInputProps = NativeTextInputProps & { ref?: RefObject<NativeTextInput | null> };
 
 /** An unframed input in the app's type and colours. In a sheet, it lifts the sheet on focus. */
-export function TextInput({ style, ...props }: TextInputProps): ReactElement {
+export function TextInput({ ref, style, ...props }: TextInputProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
@@ -19,6 +19,10 @@ export function TextInput({ style, ...props }: TextInputProps): ReactElement {
 
   return (
     <Input
+      // The two inputs declare incompatible ref objects, but both accept this callback.
+      ref={(input: NativeTextInput | null | undefined) => {
+        if (ref) ref.current = input ?? null;
+      }}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       keyboardAppearance={colorScheme}
