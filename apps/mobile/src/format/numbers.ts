@@ -13,11 +13,6 @@ export function formatRd(rd: number): string {
   return `RD ${Math.round(rd)}`;
 }
 
-/** Subtracts the rounded ratings, so that the before, after and change on a screen add up. */
-export function getDisplayedChange(before: number, after: number): number {
-  return Math.round(after) - Math.round(before);
-}
-
 export function formatChange(change: number): string {
   if (change === 0) return "±0";
   return change > 0 ? `+${change}` : formatNumber(change);

@@ -1,6 +1,7 @@
+import { getDisplayedChange } from "@laurel/core";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { describeChange, formatRating, getDisplayedChange } from "@/format/numbers";
+import { describeChange, formatRating } from "@/format/numbers";
 import { joinLabelParts } from "@/format/text";
 import { createThemedStyles, spacing } from "@/theme";
 import { RatingDelta } from "./RatingDelta";

@@ -3,7 +3,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
+import Toast, { type ToastConfig, type ToastConfigParams } from "react-native-toast-message";
 import { ColorSchemeContext, createThemedStyles, radii, sizes, spacing } from "@/theme";
 import { playErrorHaptic, playSuccessHaptic } from "./haptics";
 import { Icon } from "./Icon";
@@ -41,7 +41,9 @@ function ToastCard({ message, isError = false, onRetry }: ToastCardProps): React
 
 const toastConfig: ToastConfig = {
   success: ({ text1 }) => <ToastCard message={text1} />,
-  error: ({ text1, props }) => <ToastCard message={text1} isError onRetry={props?.onRetry} />,
+  error: ({ text1, props }: ToastConfigParams<Pick<ToastCardProps, "onRetry">>) => (
+    <ToastCard message={text1} isError onRetry={props.onRetry} />
+  ),
 };
 
 /** Render once, after the root navigator. */

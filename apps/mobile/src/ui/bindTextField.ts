@@ -1,4 +1,4 @@
-import { getIn, type FormikProps } from "formik";
+import { type FormikProps } from "formik";
 
 type TextFieldBinding = {
   value: string;
@@ -12,16 +12,13 @@ type TextFieldBinding = {
  * because a sheet renders in a portal, outside Formik's context.
  */
 export function bindTextField<Values>(
-  form: Pick<
-    FormikProps<Values>,
-    "values" | "errors" | "touched" | "setFieldValue" | "setFieldTouched"
-  >,
+  form: Pick<FormikProps<Values>, "getFieldMeta" | "setFieldValue" | "setFieldTouched">,
   path: string,
 ): TextFieldBinding {
-  const value: string = getIn(form.values, path);
+  const { value, touched, error } = form.getFieldMeta<string>(path);
   return {
     value,
-    error: getIn(form.touched, path) ? getIn(form.errors, path) : undefined,
+    error: touched ? error : undefined,
     onChangeText: (text) => void form.setFieldValue(path, text),
     // An empty field is reported on submit only. Skipping validation keeps a server error shown.
     onBlur: () => {
