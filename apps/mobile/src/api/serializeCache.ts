@@ -1,0 +1,46 @@
+import type { InfiniteData } from "@tanstack/react-query";
+import type { PersistedClient } from "@tanstack/react-query-persist-client";
+
+type StoredQuery = PersistedClient["clientState"]["queries"][number];
+
+// Android cannot read an AsyncStorage value above 2 MB.
+export const maxCacheLength = 1_500_000;
+const maxPageCount = 2;
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === "object" && data !== null && "pages" in data;
+}
+
+function dropLaterPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, maxPageCount),
+    pageParams: data.pageParams.slice(0, maxPageCount),
+  };
+}
+
+/** Keeps the data and drops the last error, which would be out of date after a restart. */
+function toStoredQuery({ state, ...query }: StoredQuery): StoredQuery {
+  const data = dropLaterPages(state.data);
+  return {
+    ...query,
+    state: { ...state, data, status: "success", error: null, fetchFailureReason: null },
+  };
+}
+
+/** Serializes the most recently updated queries that fit within `maxCacheLength`. */
+export function serializeCache(client: PersistedClient): string {
+  const candidates = client.clientState.queries
+    .map(toStoredQuery)
+    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+
+  const queries: StoredQuery[] = [];
+  let totalLength = 0;
+  for (const query of candidates) {
+    const { length } = JSON.stringify(query);
+    if (totalLength + length > maxCacheLength) continue;
+    queries.push(query);
+    totalLength += length;
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}

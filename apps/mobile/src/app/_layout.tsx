@@ -1,0 +1,2 @@
+export { RootLayout as default } from "@/features/shell/RootLayout";
+export { RenderErrorScreen as ErrorBoundary } from "@/features/shell/RenderErrorScreen";

@@ -1,0 +1,1 @@
+export { CancelDeletionScreen as default } from "@/features/account/CancelDeletionScreen";

@@ -1,0 +1,99 @@
+import { LIMITS } from "@laurel/core";
+import { useMutation, useQuery } from "@tanstack/react-query";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import UserX from "lucide-react-native/icons/user-x";
+import { useState, type ReactElement } from "react";
+import {
+  listCompetitionsOptions,
+  requestDeletionMutation,
+} from "@/api/generated/@tanstack/react-query.gen";
+import { endSession } from "@/features/auth/session";
+import { formatCount } from "@/format/numbers";
+import { Button } from "@/ui/Button";
+import { ConfirmSheet } from "@/ui/ConfirmSheet";
+import { Header } from "@/ui/Header";
+import { QueryFallback } from "@/ui/QueryFallback";
+import { RefreshErrorNotice } from "@/ui/RefreshErrorNotice";
+import { Screen } from "@/ui/Screen";
+import { ScrollContent } from "@/ui/ScrollContent";
+import { Skeleton, SkeletonRows } from "@/ui/Skeleton";
+import { Fact } from "./Fact";
+import { OwnedCompetitions } from "./OwnedCompetitions";
+
+const header = <Header largeTitle="Delete account" />;
+
+function describeDeletion(ownedCount: number): string {
+  const subject =
+    ownedCount === 0
+      ? "Your account"
+      : `Your account and the ${formatCount(ownedCount, "competition", "competitions")} you own`;
+  return `${subject} will be deleted in ${LIMITS.deletionGraceDays} days. After that, nothing can be restored.`;
+}
+
+export function DeleteAccountScreen(): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const competitions = useQuery(listCompetitionsOptions());
+  const deletion = useMutation({
+    ...requestDeletionMutation(),
+    onSuccess: () => endSession("deletionRequested"),
+  });
+
+  if (!competitions.data) {
+    const skeleton = (
+      <Skeleton>
+        <SkeletonRows rowCount={4} leadingSize={22} />
+      </Skeleton>
+    );
+    return (
+      <Screen header={header}>
+        <QueryFallback query={competitions} skeleton={skeleton} />
+      </Screen>
+    );
+  }
+
+  const ownedCompetitions = competitions.data.items.filter(({ role }) => role === "owner");
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          label="Delete my account and data"
+          variant="danger"
+          requiresConnection
+          onPress={() => setIsConfirming(true)}
+        />
+      }
+    >
+      <ScrollContent onRefresh={competitions.refetch}>
+        <RefreshErrorNotice query={competitions} />
+        <Fact
+          icon={CalendarClock}
+          title={`You have ${LIMITS.deletionGraceDays} days to change your mind`}
+          description="You are signed out everywhere at once. Sign in within that time to keep your account."
+        />
+        <Fact
+          icon={UserX}
+          title="Your name and address are erased"
+          description="Your past results show as “Deleted player”, so nobody else’s rating changes."
+        />
+        {ownedCompetitions.length > 0 && <OwnedCompetitions competitions={ownedCompetitions} />}
+      </ScrollContent>
+      {isConfirming && (
+        <ConfirmSheet
+          title="Delete your account?"
+          message={describeDeletion(ownedCompetitions.length)}
+          confirmLabel="Delete account"
+          cancelLabel="Keep it"
+          isDestructive
+          isLoading={deletion.isPending}
+          error={deletion.error?.message}
+          onConfirm={() => deletion.mutate({})}
+          onClose={() => {
+            setIsConfirming(false);
+            deletion.reset();
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { z } from "zod";
+import { signInWithGoogle } from "@/api/generated/sdk.gen";
+import { useApiForm } from "@/api/useApiForm";
+import { bindTextField } from "@/ui/bindTextField";
+import { Button } from "@/ui/Button";
+import { Sheet } from "@/ui/Sheet";
+import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
+import { TextField } from "@/ui/TextField";
+import { AlternativeLink } from "./AlternativeLink";
+import { currentPasswordFieldProps } from "./fieldProps";
+import { currentPasswordSchema } from "./fieldSchemas";
+import { startSession } from "./session";
+
+const schema = z.object({ password: currentPasswordSchema });
+
+type LinkGoogleSheetProps = { idToken: string; onClose: () => void };
+
+function LinkGoogleForm({ idToken, onClose }: LinkGoogleSheetProps): ReactElement {
+  const { form, submit, submitError } = useApiForm({
+    initialValues: { password: "" },
+    schema,
+    onSubmit: async ({ password }) => {
+      const { data } = await signInWithGoogle({ body: { idToken, password } });
+      startSession(data);
+    },
+  });
+
+  function openPasswordReset(): void {
+    onClose();
+    router.push("/reset-password");
+  }
+
+  return (
+    <>
+      <TextField
+        {...currentPasswordFieldProps}
+        label="Laurel password"
+        {...bindTextField(form, "password")}
+        returnKeyType="go"
+        onSubmitEditing={submit}
+      />
+      <SubmitErrorNotice error={submitError} onRetry={submit} />
+      <Button
+        label="Link and sign in"
+        isLoading={form.isSubmitting}
+        requiresConnection
+        onPress={submit}
+      />
+      <AlternativeLink question="Don’t know it?" label="Reset it" onPress={openPasswordReset} />
+    </>
+  );
+}
+
+export function LinkGoogleSheet(props: LinkGoogleSheetProps): ReactElement {
+  return (
+    <Sheet
+      title="Link Google to your account"
+      message="This address already has a Laurel account. Enter its password once, and Google will sign you in from then on."
+      onClose={props.onClose}
+    >
+      <LinkGoogleForm {...props} />
+    </Sheet>
+  );
+}

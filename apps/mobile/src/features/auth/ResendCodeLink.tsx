@@ -1,0 +1,37 @@
+import { useMutation } from "@tanstack/react-query";
+import { useEffect, useState, type ReactElement } from "react";
+import { requestPasswordResetMutation } from "@/api/generated/@tanstack/react-query.gen";
+import { useIsOnline } from "@/services/network";
+import { showErrorToast, showSuccessToast } from "@/ui/Toast";
+import { AlternativeLink } from "./AlternativeLink";
+
+// A new code replaces the previous one, which may only be delayed.
+const cooldownSeconds = 30;
+
+export function ResendCodeLink({ email }: { email: string }): ReactElement {
+  const isOnline = useIsOnline();
+  const [remainingSeconds, setRemainingSeconds] = useState(cooldownSeconds);
+  const resend = useMutation({
+    ...requestPasswordResetMutation(),
+    onSuccess: () => {
+      setRemainingSeconds(cooldownSeconds);
+      showSuccessToast("New code sent");
+    },
+    onError: (error) => showErrorToast(error.message),
+  });
+
+  useEffect(() => {
+    if (remainingSeconds === 0) return;
+    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [remainingSeconds]);
+
+  return (
+    <AlternativeLink
+      question="No code?"
+      label={remainingSeconds > 0 ? `Send again in ${remainingSeconds} s` : "Send again"}
+      isDisabled={remainingSeconds > 0 || resend.isPending || !isOnline}
+      onPress={() => resend.mutate({ body: { email } })}
+    />
+  );
+}

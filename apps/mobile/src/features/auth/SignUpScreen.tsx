@@ -1,0 +1,93 @@
+import { LIMITS } from "@laurel/core";
+import { router, useLocalSearchParams } from "expo-router";
+import { useRef, type ReactElement } from "react";
+import { StyleSheet, View, type TextInput } from "react-native";
+import { z } from "zod";
+import { signUp } from "@/api/generated/sdk.gen";
+import { useApiForm } from "@/api/useApiForm";
+import { spacing } from "@/theme";
+import { bindTextField } from "@/ui/bindTextField";
+import { Button } from "@/ui/Button";
+import { Header } from "@/ui/Header";
+import { Screen } from "@/ui/Screen";
+import { ScrollContent } from "@/ui/ScrollContent";
+import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
+import { Text } from "@/ui/Text";
+import { TextField } from "@/ui/TextField";
+import { AlternativeLink } from "./AlternativeLink";
+import { emailFieldProps, newPasswordFieldProps, nextFieldProps } from "./fieldProps";
+import { displayNameSchema, emailSchema, newPasswordSchema } from "./fieldSchemas";
+import { GoogleSignIn } from "./GoogleSignIn";
+import { startSession } from "./session";
+
+const schema = z.object({
+  displayName: displayNameSchema,
+  email: emailSchema,
+  password: newPasswordSchema,
+});
+
+export function SignUpScreen(): ReactElement {
+  const { email = "" } = useLocalSearchParams<{ email?: string }>();
+  const emailInput = useRef<TextInput>(null);
+  const passwordInput = useRef<TextInput>(null);
+  const { form, submit, submitError } = useApiForm({
+    initialValues: { displayName: "", email, password: "" },
+    schema,
+    onSubmit: async (body) => {
+      const { data } = await signUp({ body });
+      startSession(data);
+    },
+  });
+
+  return (
+    <Screen header={<Header largeTitle="Create an account" />}>
+      <ScrollContent contentStyle={styles.content}>
+        <Text color="textMuted">Free, with no ads. Your data is never sold.</Text>
+        <TextField
+          label="Name"
+          hint="What other players see on the leaderboard."
+          autoComplete="name"
+          autoCapitalize="words"
+          maxLength={LIMITS.displayNameLength}
+          {...nextFieldProps}
+          {...bindTextField(form, "displayName")}
+          onSubmitEditing={() => emailInput.current?.focus()}
+        />
+        <TextField
+          ref={emailInput}
+          {...emailFieldProps}
+          {...nextFieldProps}
+          {...bindTextField(form, "email")}
+          onSubmitEditing={() => passwordInput.current?.focus()}
+        />
+        <TextField
+          ref={passwordInput}
+          {...newPasswordFieldProps}
+          {...bindTextField(form, "password")}
+          returnKeyType="go"
+          onSubmitEditing={submit}
+        />
+        <View style={styles.actions}>
+          <SubmitErrorNotice error={submitError} onRetry={submit} />
+          <Button
+            label="Create account"
+            isLoading={form.isSubmitting}
+            requiresConnection
+            onPress={submit}
+          />
+          <GoogleSignIn />
+          <AlternativeLink
+            question="Have an account?"
+            label="Sign in"
+            onPress={() => router.dismissTo("/sign-in")}
+          />
+        </View>
+      </ScrollContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingTop: 0 },
+  actions: { gap: spacing.md, paddingTop: spacing.sm },
+});

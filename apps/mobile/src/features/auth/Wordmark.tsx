@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import { spacing } from "@/theme";
+import { Text } from "@/ui/Text";
+import { Wreath } from "@/ui/Wreath";
+
+const letterSpacing = 7;
+
+export function Wordmark(): ReactElement {
+  return (
+    <View style={styles.wordmark}>
+      <Wreath size={116} symbol="L" />
+      <Text role="heading" aria-label="Laurel" variant="title" style={styles.name}>
+        LAUREL
+      </Text>
+      <Text variant="caption" color="textMuted" align="center">
+        Fair ratings for any game you play.
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wordmark: { alignItems: "center", gap: spacing.xs },
+  // The padding offsets the spacing after the last letter, which would shift the word left.
+  name: { fontSize: 38, lineHeight: 44, letterSpacing, paddingLeft: letterSpacing },
+});

@@ -1,0 +1,83 @@
+import js from "@eslint/js";
+import expoConfig from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import tseslint from "typescript-eslint";
+
+const mobileSource = "apps/mobile/src";
+const apiSource = "apps/api/src";
+
+// Imports run one way. Each zone names the files (target) that may not import others (from).
+const importZones = [
+  { target: [mobileSource, "apps/mobile/index.tsx", apiSource], from: ["dev", "apps/api/dev"] },
+  { target: "packages/core", from: "apps" },
+  { target: mobileSource, from: "apps/api" },
+  { target: mobileSource, from: `${mobileSource}/services/device` },
+  { target: `${mobileSource}/features`, from: `${mobileSource}/app` },
+  {
+    target: ["ui", "api", "format", "services"].map((name) => `${mobileSource}/${name}`),
+    from: [`${mobileSource}/app`, `${mobileSource}/features`],
+  },
+  { target: `${mobileSource}/api`, from: `${mobileSource}/ui` },
+  { target: `${apiSource}/!(routes)/**`, from: `${apiSource}/routes/**` },
+];
+
+const barrelImports = ["date-fns", "lucide-react-native"].map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: "Import by path: Metro bundles everything that an index file exports.",
+}));
+
+export default defineConfig(
+  globalIgnores([
+    "**/dist",
+    "**/.expo",
+    "**/expo-env.d.ts",
+    "apps/mobile/{android,ios}",
+    `${mobileSource}/api/generated`,
+    "e2e/output",
+  ]),
+  js.configs.recommended,
+  expoConfig,
+  {
+    files: ["**/*.{ts,tsx}"],
+    extends: [tseslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-unused-vars": [
+        "error",
+        { argsIgnorePattern: "^_", ignoreRestSiblings: true },
+      ],
+      "@typescript-eslint/switch-exhaustiveness-check": [
+        "error",
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+      // TypeScript checks these, and does so faster.
+      "import/namespace": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/no-unresolved": "off",
+    },
+  },
+  {
+    settings: {
+      "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } },
+    },
+    rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
+  },
+  {
+    files: [`${mobileSource}/**`],
+    rules: { "no-restricted-imports": ["error", { paths: barrelImports }] },
+  },
+  {
+    files: [`${mobileSource}/services/device/**`],
+    rules: { "import/no-restricted-paths": "off" },
+  },
+  {
+    files: ["apps/api/**", "e2e/**"],
+    // These run under Node, where React's and Metro's rules do not apply.
+    rules: { "expo/no-dynamic-env-var": "off", "react-hooks/rules-of-hooks": "off" },
+  },
+  { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
+);
