@@ -1,7 +1,15 @@
 import type { ValidationIssue } from "../match";
 
 export const SYSTEMS = ["elo", "glicko1", "glicko2"] as const;
-export const PARAM_NAMES = ["initial", "k", "initialRd", "c", "minRd", "initialVol", "tau"] as const;
+export const PARAM_NAMES = [
+  "initial",
+  "k",
+  "initialRd",
+  "c",
+  "minRd",
+  "initialVol",
+  "tau",
+] as const;
 
 export type SystemName = (typeof SYSTEMS)[number];
 export type ParamName = (typeof PARAM_NAMES)[number];

@@ -18,18 +18,13 @@ export function getWinProbability(
   return getExpectedScore((own.rating - other.rating) / GLICKO1_SCALE, weight);
 }
 
-/** The RD of two equal players who keep alternating wins. Null under Elo. */
+/** The RD that one-on-one play between equal players leads to. Null under Elo. */
 export function getSettledRd(config: RatingConfig): number | null {
   const system = createRatingSystem(config);
-  let winner = [system.initialState];
-  let loser = [system.initialState];
+  let state = system.initialState;
   for (let index = 0; index < SETTLING_MATCH_COUNT; index++) {
-    const states = rateMatch(system, [
-      { placement: 1, members: winner },
-      { placement: 2, members: loser },
-    ]);
-    loser = states[0]!;
-    winner = states[1]!;
+    const side = { placement: 1, members: [state] };
+    state = rateMatch(system, [side, side])[0]![0]!;
   }
-  return winner[0]!.rd;
+  return state.rd;
 }

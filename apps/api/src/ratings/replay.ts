@@ -1,0 +1,47 @@
+import { sql } from "drizzle-orm";
+import type { Transaction } from "../db/database";
+import { players, ratingChanges, type CompetitionRow } from "../db/schema";
+import { unnestRows } from "../db/unnest";
+import { toRowValue, type Position } from "./position";
+import { computeRatingChanges, RATING_CHANGE_KEYS } from "./rating-changes";
+import { loadAffectedStandings, STANDING_KEYS, type Standings } from "./standings";
+
+/**
+ * Rates every confirmed match from `start` on again, and stores the result. This is the only
+ * writer of ratings. `transaction` must hold the competition's lock.
+ */
+export async function replayRatings(
+  transaction: Transaction,
+  competition: CompetitionRow,
+  start: Position,
+): Promise<void> {
+  const standings = await loadAffectedStandings(transaction, competition, start);
+  await transaction.execute(sql`
+    delete from rating_changes
+    where competition_id = ${competition.id} and (played_at, seq) >= ${toRowValue(start)}`);
+
+  for await (const changes of computeRatingChanges(
+    transaction,
+    competition,
+    { start },
+    standings,
+  )) {
+    const { columnNames, source } = unnestRows(ratingChanges, RATING_CHANGE_KEYS, changes);
+    await transaction.execute(sql`
+      insert into rating_changes (competition_id, ${columnNames})
+      select ${competition.id}::uuid, * from ${source}`);
+  }
+  await storeStandings(transaction, standings);
+}
+
+async function storeStandings(transaction: Transaction, standings: Standings): Promise<void> {
+  const rows = [...standings].map(([id, standing]) => ({ id, ...standing }));
+  const { columnNames, source } = unnestRows(players, ["id", ...STANDING_KEYS], rows);
+  await transaction.execute(sql`
+    update players
+    set rating = standing.rating, rd = standing.rd, vol = standing.vol, played = standing.played,
+      wins = standing.wins, draws = standing.draws, losses = standing.losses,
+      previous_rating = standing.previous_rating, last_played_at = standing.last_played_at
+    from ${source} as standing (${columnNames})
+    where players.id = standing.id`);
+}
