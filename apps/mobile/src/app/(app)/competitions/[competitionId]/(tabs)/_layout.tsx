@@ -1,0 +1,1 @@
+export { CompetitionTabs as default } from "@/features/competitions/detail/CompetitionTabs";

@@ -1,0 +1,1 @@
+export { DuplicateCompetitionScreen as default } from "@/features/competitions/form/DuplicateCompetitionScreen";

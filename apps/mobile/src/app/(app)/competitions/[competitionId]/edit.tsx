@@ -1,0 +1,1 @@
+export { EditCompetitionScreen as default } from "@/features/competitions/form/EditCompetitionScreen";

@@ -1,0 +1,1 @@
+export { CreateCompetitionScreen as default } from "@/features/competitions/form/CreateCompetitionScreen";

@@ -1,0 +1,92 @@
+import { getParamNames, type Mode, type SystemName } from "@laurel/core";
+import Users from "lucide-react-native/icons/users";
+import { useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+import type { ApiForm } from "@/api/useApiForm";
+import { spacing } from "@/theme";
+import { bindTextField } from "@/ui/bindTextField";
+import { Card } from "@/ui/Card";
+import { FieldError } from "@/ui/FieldError";
+import { Notice } from "@/ui/Notice";
+import { RadioList } from "@/ui/RadioList";
+import { Section } from "@/ui/Section";
+import { SectionLabel } from "@/ui/SectionLabel";
+import { TextField } from "@/ui/TextField";
+import { TextLink } from "@/ui/TextLink";
+import { defaultParams, toRatingConfig, type RatingFieldValues } from "./formValues";
+import { paramTexts, systemOptions } from "./options";
+import { ParamSummary } from "./ParamSummary";
+import { getSettledRdAdvice, suggestedC } from "./settledRdAdvice";
+
+type RatingSystemFieldsProps<Values extends RatingFieldValues> = {
+  form: ApiForm<Values>["form"];
+  mode: Mode;
+  onChangeSystem: (system: SystemName) => void;
+};
+
+export function RatingSystemFields<Values extends RatingFieldValues>({
+  form,
+  mode,
+  onChangeSystem,
+}: RatingSystemFieldsProps<Values>): ReactElement {
+  const [isAdjusting, setIsAdjusting] = useState(false);
+  const { system, params } = form.values;
+  const config = toRatingConfig({ system, params });
+  const advice = getSettledRdAdvice(config);
+
+  return (
+    <Section label="Rating system">
+      <RadioList
+        label="Rating system"
+        options={systemOptions}
+        value={system}
+        onChange={onChangeSystem}
+      />
+      <FieldError message={form.getFieldMeta("system").error} />
+      {isAdjusting ? (
+        <Card style={styles.fields}>
+          {getParamNames(system).map((name) => (
+            <TextField
+              key={name}
+              label={paramTexts[name].label}
+              hint={`${paramTexts[name].meaning} Default: ${defaultParams[name]}.`}
+              inputMode="decimal"
+              selectTextOnFocus
+              {...bindTextField(form, `params.${name}`)}
+            />
+          ))}
+        </Card>
+      ) : (
+        <Card style={styles.summary}>
+          <View style={styles.summaryHeading}>
+            <SectionLabel>Parameters</SectionLabel>
+            <TextLink label="Adjust" onPress={() => setIsAdjusting(true)} />
+          </View>
+          <ParamSummary config={config} />
+        </Card>
+      )}
+      {advice && (
+        <Notice
+          message={advice.message}
+          action={
+            advice.shouldSuggestC
+              ? {
+                  label: `Use c = ${suggestedC}`,
+                  onPress: () => void form.setFieldValue("params.c", String(suggestedC)),
+                }
+              : undefined
+          }
+        />
+      )}
+      {mode === "team" && system !== "elo" && (
+        <Notice icon={Users} message="A newcomer makes the whole team’s ratings move further." />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: spacing.lg },
+  summary: { paddingTop: spacing.xs },
+  summaryHeading: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
+});

@@ -1,0 +1,71 @@
+import type { Mode, ParamName, ReportingPolicy, SystemName } from "@laurel/core";
+import type { RadioOption } from "@/ui/RadioList";
+import { systemLabels } from "../labels";
+
+export const systemOptions: RadioOption<SystemName>[] = [
+  {
+    value: "elo",
+    label: systemLabels.elo,
+    description: "The classic: the winner takes points from the loser.",
+  },
+  {
+    value: "glicko1",
+    label: systemLabels.glicko1,
+    description: "Tracks how sure a rating is, so newcomers find their level fast.",
+  },
+  {
+    value: "glicko2",
+    label: systemLabels.glicko2,
+    description: "Like Glicko-1, and also allows for players whose form swings.",
+  },
+];
+
+export const modeOptions: RadioOption<Mode>[] = [
+  { value: "individual", label: "Individuals", description: "Each side is one player." },
+  {
+    value: "team",
+    label: "Teams",
+    description: "Any line-up. Every player keeps their own rating.",
+  },
+];
+
+export const reportingPolicyOptions: RadioOption<ReportingPolicy>[] = [
+  { value: "admins", label: "Admins only", description: "Players can look, but not report." },
+  {
+    value: "approval",
+    label: "Players, with approval",
+    description: "A result counts once an admin approves it.",
+  },
+  { value: "open", label: "Players, without approval", description: "A result counts at once." },
+];
+
+export const paramTexts: Record<ParamName, { label: string; shortLabel: string; meaning: string }> =
+  {
+    initial: {
+      label: "Starting rating",
+      shortLabel: "Start",
+      meaning: "Where every player begins.",
+    },
+    k: {
+      label: "K-factor",
+      shortLabel: "K-factor",
+      meaning: "The most that one match can move a rating.",
+    },
+    initialRd: {
+      label: "Starting RD",
+      shortLabel: "RD",
+      meaning: "How unsure a newcomer’s rating is. Higher moves faster.",
+    },
+    c: {
+      label: "RD growth (c)",
+      shortLabel: "Growth",
+      meaning: "The doubt added before each match. Higher keeps ratings moving.",
+    },
+    minRd: { label: "Lowest RD", shortLabel: "Min RD", meaning: "RD never falls below this." },
+    initialVol: {
+      label: "Starting volatility",
+      shortLabel: "Volatility",
+      meaning: "How much a newcomer’s form is expected to swing.",
+    },
+    tau: { label: "Tau", shortLabel: "Tau", meaning: "How quickly volatility can change." },
+  };

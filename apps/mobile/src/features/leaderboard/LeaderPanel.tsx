@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { formatCount, formatRating, formatRd, formatRecord } from "@/format/numbers";
+import { joinDetails } from "@/format/text";
+import { spacing } from "@/theme";
+import { Chip } from "@/ui/Chip";
+import { Panel } from "@/ui/Panel";
+import { Pressable } from "@/ui/Pressable";
+import { RatingDelta } from "@/ui/RatingDelta";
+import { Text } from "@/ui/Text";
+import { Wreath } from "@/ui/Wreath";
+import { describeEntry, formatLastPlayed } from "./entryTexts";
+import type { EntryProps } from "./LeaderboardRow";
+import { RdTarget } from "./RdTarget";
+
+// In text-scaled points. Below this, the wreath would squeeze the name.
+const minWidthForWreath = 340;
+
+export function LeaderPanel({ entry, isOwn, onOpen, onExplainRd }: EntryProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const lastPlayed = formatLastPlayed(entry);
+
+  return (
+    <Pressable aria-label={describeEntry(entry, isOwn)} onPress={() => onOpen(entry)}>
+      <Panel contentStyle={styles.content}>
+        {width / fontScale >= minWidthForWreath && <Wreath size={60} symbol="1" />}
+        <View style={styles.player}>
+          <Text variant="label" color="accentText">
+            {joinDetails("Leader", isOwn && "you")}
+          </Text>
+          <Text variant="heading" numberOfLines={3} style={styles.name}>
+            {entry.name}
+          </Text>
+          <Text variant="meta" color="textMuted">
+            {joinDetails(formatCount(entry.played, "game"), formatRecord(entry))}
+          </Text>
+          {lastPlayed !== null && (
+            <Text variant="meta" color="textMuted">
+              {lastPlayed}
+            </Text>
+          )}
+          {entry.provisional && (
+            <View style={styles.provisional}>
+              <RdTarget onPress={() => onExplainRd(entry)}>
+                <Chip label="Provisional" />
+              </RdTarget>
+            </View>
+          )}
+        </View>
+        <View style={styles.rating}>
+          <RatingDelta change={entry.lastChange} />
+          <Text variant="numberLarge" color="accentText">
+            {formatRating(entry.rating)}
+          </Text>
+          {entry.rd !== null && (
+            <RdTarget onPress={() => onExplainRd(entry)}>
+              <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+                {formatRd(entry.rd)}
+              </Text>
+            </RdTarget>
+          )}
+        </View>
+      </Panel>
+    </Pressable>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14 },
+  player: { flex: 1 },
+  name: { fontSize: 21 },
+  provisional: { alignSelf: "flex-start", marginTop: 6 },
+  rating: { alignItems: "flex-end" },
+});

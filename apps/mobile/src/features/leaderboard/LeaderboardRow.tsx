@@ -1,0 +1,102 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import type { LeaderboardEntry } from "@/api/generated/types.gen";
+import { formatRating, formatRd, formatRecord } from "@/format/numbers";
+import { joinDetails } from "@/format/text";
+import { createThemedStyles, spacing } from "@/theme";
+import { Chip } from "@/ui/Chip";
+import { Pressable } from "@/ui/Pressable";
+import { RatingDelta } from "@/ui/RatingDelta";
+import { Text } from "@/ui/Text";
+import { describeEntry, formatLastPlayed } from "./entryTexts";
+import { RdTarget } from "./RdTarget";
+
+const podiumSize = 3;
+
+export type EntryProps = {
+  entry: LeaderboardEntry;
+  isOwn: boolean;
+  onOpen: (entry: LeaderboardEntry) => void;
+  onExplainRd: (entry: LeaderboardEntry) => void;
+};
+
+export function LeaderboardRow({ entry, isOwn, onOpen, onExplainRd }: EntryProps): ReactElement {
+  const styles = useStyles();
+  const { rank, rd, played, lastChange } = entry;
+  const lastPlayed = formatLastPlayed(entry);
+
+  return (
+    <Pressable
+      aria-label={describeEntry(entry, isOwn)}
+      feedback="highlight"
+      onPress={() => onOpen(entry)}
+      style={[styles.row, isOwn && styles.ownRow]}
+    >
+      <Text
+        variant="delta"
+        color={rank !== null && rank <= podiumSize ? "accentText" : "textMuted"}
+        style={styles.rank}
+      >
+        {rank ?? "–"}
+      </Text>
+      <View style={styles.player}>
+        <View style={styles.nameRow}>
+          <Text variant="name" numberOfLines={2} style={styles.name}>
+            {entry.name}
+          </Text>
+          {isOwn && <Chip label="You" tone="accent" />}
+          {entry.provisional && (
+            <RdTarget onPress={() => onExplainRd(entry)}>
+              <Chip label="Provisional" />
+            </RdTarget>
+          )}
+        </View>
+        <Text variant="meta" color="textMuted">
+          {played === 0 ? "No games yet" : joinDetails(String(played), formatRecord(entry))}
+        </Text>
+        {lastPlayed !== null && (
+          <Text variant="meta" color="textMuted">
+            {lastPlayed}
+          </Text>
+        )}
+      </View>
+      {lastChange !== null && <RatingDelta change={lastChange} />}
+      <View style={styles.rating}>
+        <Text variant="number" color={rank === null ? "textMuted" : "text"}>
+          {formatRating(entry.rating)}
+        </Text>
+        {rd !== null && (
+          <RdTarget onPress={() => onExplainRd(entry)}>
+            <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+              {formatRd(rd)}
+            </Text>
+          </RdTarget>
+        )}
+      </View>
+    </Pressable>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  ownRow: { backgroundColor: colors.accentBackground },
+  rank: { minWidth: 26, fontSize: 14 },
+  player: { flex: 1 },
+  nameRow: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  name: { maxWidth: "100%" },
+  rating: { minWidth: 54, alignItems: "flex-end" },
+}));
