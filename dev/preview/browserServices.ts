@@ -13,10 +13,16 @@ function downloadFile({ name, mimeType, content }: SharedFile): Promise<void> {
   return Promise.resolve();
 }
 
+/** The development server accepts this form of ID token in place of Google's. */
+function promptForIdToken(): Promise<string | null> {
+  const email = prompt("Google account to sign in with", "sam@example.com");
+  return Promise.resolve(email ? `dev-google:${email}:Sam Rivera` : null);
+}
+
 export const browserServices: Services = {
   apiUrl,
   tokenStorage: AsyncStorage,
   DateTimePicker: DateTimeInput,
-  googleSignIn: null,
+  googleSignIn: { requestIdToken: promptForIdToken },
   shareFile: downloadFile,
 };

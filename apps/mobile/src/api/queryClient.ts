@@ -14,7 +14,7 @@ export const queryClient = new QueryClient({
     // A collected query would also leave the offline cache. A failure shows Retry at once.
     queries: { gcTime: Infinity, retry: false },
     // Replay order matters, so a write fails instead of waiting for a connection.
-    mutations: { networkMode: "always" },
+    mutations: { networkMode: "always", gcTime: 0 },
   },
 });
 

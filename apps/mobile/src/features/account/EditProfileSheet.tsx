@@ -1,4 +1,3 @@
-import { LIMITS } from "@laurel/core";
 import { useQueryClient } from "@tanstack/react-query";
 import { useRef, type ReactElement } from "react";
 import type { TextInput } from "react-native";
@@ -6,8 +5,12 @@ import { z } from "zod";
 import { updateMe } from "@/api/generated/sdk.gen";
 import type { User } from "@/api/generated/types.gen";
 import { useApiForm } from "@/api/useApiForm";
-import { nextFieldProps } from "@/features/auth/fieldProps";
-import { displayNameSchema } from "@/features/auth/fieldSchemas";
+import {
+  displayNameFieldProps,
+  nextFieldProps,
+  usernameFieldProps,
+} from "@/features/auth/fieldProps";
+import { displayNameSchema, usernameSchema } from "@/features/auth/fieldSchemas";
 import { updateSessionUser } from "@/features/auth/session";
 import { bindTextField } from "@/ui/bindTextField";
 import { Button } from "@/ui/Button";
@@ -16,13 +19,7 @@ import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { showSuccessToast } from "@/ui/Toast";
 
-const schema = z.object({
-  displayName: displayNameSchema,
-  username: z
-    .string()
-    .trim()
-    .min(LIMITS.usernameMinLength, `Use at least ${LIMITS.usernameMinLength} characters`),
-});
+const schema = z.object({ displayName: displayNameSchema, username: usernameSchema });
 
 type EditProfileSheetProps = { user: User; onClose: () => void };
 
@@ -45,22 +42,16 @@ function ProfileForm({ user, onClose }: EditProfileSheetProps): ReactElement {
   return (
     <>
       <TextField
+        {...displayNameFieldProps}
         label="Display name"
         hasCounter
-        autoComplete="name"
-        autoCapitalize="words"
-        maxLength={LIMITS.displayNameLength}
         {...nextFieldProps}
         {...bindTextField(form, "displayName")}
         onSubmitEditing={() => usernameInput.current?.focus()}
       />
       <TextField
         ref={usernameInput}
-        label="Username"
-        autoComplete="off"
-        autoCapitalize="none"
-        autoCorrect={false}
-        maxLength={LIMITS.usernameLength}
+        {...usernameFieldProps}
         {...bindTextField(form, "username")}
         returnKeyType="done"
         onSubmitEditing={submit}

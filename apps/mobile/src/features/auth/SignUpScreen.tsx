@@ -1,4 +1,4 @@
-import { LIMITS } from "@laurel/core";
+import { suggestUsername } from "@laurel/core";
 import { router, useLocalSearchParams } from "expo-router";
 import { useRef, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
@@ -15,13 +15,21 @@ import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { AlternativeLink } from "./AlternativeLink";
-import { emailFieldProps, newPasswordFieldProps, nextFieldProps } from "./fieldProps";
-import { displayNameSchema, emailSchema, newPasswordSchema } from "./fieldSchemas";
+import {
+  displayNameFieldProps,
+  emailFieldProps,
+  newPasswordFieldProps,
+  nextFieldProps,
+  usernameFieldProps,
+} from "./fieldProps";
+import { displayNameSchema, emailSchema, newPasswordSchema, usernameSchema } from "./fieldSchemas";
 import { GoogleSignIn } from "./GoogleSignIn";
 import { startSession } from "./session";
 
 const schema = z.object({
   displayName: displayNameSchema,
+  // Null until it is edited. The server then takes the suggestion, numbered if it is taken.
+  username: usernameSchema.nullable().transform((username) => username ?? undefined),
   email: emailSchema,
   password: newPasswordSchema,
 });
@@ -30,27 +38,38 @@ export function SignUpScreen(): ReactElement {
   const { email = "" } = useLocalSearchParams<{ email?: string }>();
   const emailInput = useRef<TextInput>(null);
   const passwordInput = useRef<TextInput>(null);
+  const initialValues: z.input<typeof schema> = {
+    displayName: "",
+    username: null,
+    email,
+    password: "",
+  };
   const { form, submit, submitError } = useApiForm({
-    initialValues: { displayName: "", email, password: "" },
+    initialValues,
     schema,
     onSubmit: async (body) => {
       const { data } = await signUp({ body });
       startSession(data);
     },
   });
+  const { displayName } = form.values;
+  const suggestedUsername = displayName.trim() && suggestUsername(displayName);
 
   return (
     <Screen header={<Header largeTitle="Create an account" />}>
       <ScrollContent contentStyle={styles.content}>
         <Text color="textMuted">Free, with no ads. Your data is never sold.</Text>
         <TextField
-          label="Name"
-          hint="What other players see on the leaderboard."
-          autoComplete="name"
-          autoCapitalize="words"
-          maxLength={LIMITS.displayNameLength}
+          {...displayNameFieldProps}
           {...nextFieldProps}
           {...bindTextField(form, "displayName")}
+          onSubmitEditing={() => emailInput.current?.focus()}
+        />
+        <TextField
+          {...usernameFieldProps}
+          {...nextFieldProps}
+          {...bindTextField(form, "username")}
+          value={form.values.username ?? suggestedUsername}
           onSubmitEditing={() => emailInput.current?.focus()}
         />
         <TextField

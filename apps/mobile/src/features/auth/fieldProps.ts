@@ -14,6 +14,22 @@ export const emailFieldProps: FieldProps = {
   maxLength: LIMITS.emailLength,
 };
 
+export const displayNameFieldProps: FieldProps = {
+  label: "Name",
+  autoComplete: "name",
+  autoCapitalize: "words",
+  maxLength: LIMITS.displayNameLength,
+};
+
+export const usernameFieldProps: FieldProps = {
+  label: "Username",
+  hint: "Others use it to invite you.",
+  autoComplete: "off",
+  autoCapitalize: "none",
+  autoCorrect: false,
+  maxLength: LIMITS.usernameLength,
+};
+
 export const currentPasswordFieldProps: FieldProps = {
   label: "Password",
   isPassword: true,

@@ -1,4 +1,4 @@
-import { LIMITS } from "@laurel/core";
+import { LIMITS, normalizeUsername, USERNAME_PATTERN } from "@laurel/core";
 import { z } from "zod";
 
 export const emailSchema = z
@@ -14,3 +14,12 @@ export const newPasswordSchema = z
   .min(LIMITS.passwordMinLength, `Use at least ${LIMITS.passwordMinLength} characters`);
 
 export const displayNameSchema = z.string().trim().min(1, "Enter your name");
+
+export const usernameSchema = z
+  .string()
+  .overwrite(normalizeUsername)
+  .min(LIMITS.usernameMinLength, `Use at least ${LIMITS.usernameMinLength} characters`)
+  .regex(
+    USERNAME_PATTERN,
+    "Use letters a–z, digits, dots, dashes or underscores, starting with a letter or digit",
+  );

@@ -1,0 +1,31 @@
+// Expo's fetch is native. This leaves Node's in place, so that tests reach a real server.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
+
+const untranspiledPackages = [
+  "(@)?react-native",
+  "(@)?expo",
+  "@gorhom",
+  "@shopify/flash-list",
+  "d3-",
+  "internmap",
+  "lucide-react-native",
+  "standard-navigation",
+];
+
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch: ["<rootDir>/test/**/*.test.{ts,tsx}"],
+    setupFilesAfterEnv: ["<rootDir>/test/support/mocks.ts"],
+    transform: { "\\.mjs$": "babel-jest" },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${untranspiledPackages.join("|")})`,
+      "/node_modules/@react-native/babel-preset/",
+    ],
+  };
+}
+
+module.exports = {
+  projects: ["ios", "android"].map(createProject),
+  testTimeout: 60_000,
+};

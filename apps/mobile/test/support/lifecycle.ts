@@ -1,0 +1,28 @@
+import { configure } from "@testing-library/react-native";
+import { clearOfflineCache } from "@/api/offlineCache";
+import { useSessionStore } from "@/features/auth/session";
+import { useNetworkStore } from "@/services/network";
+import { clearFault, startServer } from "./server";
+import { storedTokens } from "./services";
+
+// Importing this module gives a test file a server of its own, and resets the app between tests.
+
+configure({ asyncUtilTimeout: 10_000 });
+
+const serverStart = startServer();
+
+beforeEach(async () => {
+  // A real server answers at any moment, so the updates that follow cannot be wrapped in act().
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await serverStart;
+  await clearFault();
+  await clearOfflineCache();
+  storedTokens.clear();
+  useSessionStore.setState(useSessionStore.getInitialState());
+  useNetworkStore.setState(useNetworkStore.getInitialState());
+});
+
+afterAll(async () => {
+  const stopServer = await serverStart;
+  stopServer();
+});

@@ -1,0 +1,1 @@
+export * from "../../apps/mobile/test/support/factories";
