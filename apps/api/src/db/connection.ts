@@ -24,6 +24,8 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Connection
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     options: SESSION_OPTIONS,
+    // A replay sends its next statement while PostgreSQL still runs the previous one.
+    pipeline: true,
   });
 
   // An "error" event without a listener ends the process. The pool listens to idle clients only.

@@ -1,11 +1,11 @@
 import { sql, type SQL } from "drizzle-orm";
-import type { Transaction } from "./database";
+import { startStatement, type Transaction } from "./database";
 
 let cursorCount = 0;
 
 /**
  * Reads `query` through a server-side cursor, so that memory stays flat and the query is planned
- * once. Column names and types are PostgreSQL's: instants arrive as text.
+ * once. Each batch is fetched while the caller works on the previous one. Instants arrive as text.
  */
 export async function* readInBatches<Row extends Record<string, unknown>>(
   transaction: Transaction,
@@ -15,9 +15,11 @@ export async function* readInBatches<Row extends Record<string, unknown>>(
   const cursor = sql.identifier(`cursor_${++cursorCount}`);
   await transaction.execute(sql`declare ${cursor} no scroll cursor for ${query}`);
   const fetchStatement = sql`fetch ${sql.raw(String(batchSize))} from ${cursor}`;
-  let rows: Row[];
-  do {
-    ({ rows } = await transaction.execute<Row>(fetchStatement));
-    if (rows.length > 0) yield rows;
-  } while (rows.length === batchSize);
+  let { rows } = await transaction.execute<Row>(fetchStatement);
+  while (rows.length === batchSize) {
+    const nextBatch = startStatement<Row>(transaction, fetchStatement);
+    yield rows;
+    ({ rows } = await nextBatch);
+  }
+  yield rows;
 }

@@ -39,3 +39,14 @@ export function getPostgresError(error: unknown): { code?: unknown; constraint?:
   const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
   return cause && "code" in cause ? cause : {};
 }
+
+/** Sends `statement` now. The caller may work on before awaiting it, and sees a failure only then. */
+export function startStatement<Row extends Record<string, unknown>>(
+  transaction: Transaction,
+  statement: SQL,
+): Promise<QueryResult<Row>> {
+  const result = transaction.execute<Row>(statement).execute();
+  // Without a handler, a rejection before the await would end the process.
+  result.catch(() => undefined);
+  return result;
+}

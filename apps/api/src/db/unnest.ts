@@ -2,7 +2,7 @@ import { sql, type SQL } from "drizzle-orm";
 import { toSnakeCase } from "drizzle-orm/casing";
 import type { PgColumn } from "drizzle-orm/pg-core";
 
-/** Ids, enum labels, instants as text and numbers: values that need no quoting in an array. */
+/** An id, an enum label, an instant as text, or a number. */
 type PlainValue = string | number | null;
 
 export type UnnestedRows = {
@@ -14,7 +14,7 @@ export type UnnestedRows = {
 
 /**
  * Passes many rows as one array parameter per column, which is several times as fast to build and
- * to parse as a VALUES list. Never use it for users' text: the values are not escaped.
+ * to parse as a VALUES list. Not for users' text, whose control characters would be garbled.
  */
 export function unnestRows<Key extends string>(
   table: Record<NoInfer<Key>, PgColumn>,
@@ -22,7 +22,8 @@ export function unnestRows<Key extends string>(
   rows: readonly Record<NoInfer<Key>, PlainValue>[],
 ): UnnestedRows {
   const arrays = keys.map((key) => {
-    const arrayLiteral = `{${rows.map((row) => row[key] ?? "null").join(",")}}`;
+    // JSON and array literals differ only in their brackets, and this is the fastest serializer.
+    const arrayLiteral = `{${JSON.stringify(rows.map((row) => row[key])).slice(1, -1)}}`;
     return sql`${arrayLiteral}::${sql.raw(table[key].getSQLType())}[]`;
   });
   const names = keys.map((key) => sql.identifier(toSnakeCase(key)));

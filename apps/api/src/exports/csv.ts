@@ -1,28 +1,36 @@
 import { pipeline } from "node:stream/promises";
-import { stringify } from "csv-stringify";
+import { stringify } from "csv-stringify/sync";
 import type { Response } from "express";
 
 export type CsvRow = (string | number | null)[];
 
-/** Receives the header row, then the data rows. */
-export type CsvWriter = (rows: Iterable<CsvRow> | AsyncIterable<CsvRow>) => Promise<void>;
+/** Rows in batches. The first row is the header. */
+type CsvBatches = Iterable<CsvRow[]> | AsyncIterable<CsvRow[]>;
+export type CsvWriter = (batches: CsvBatches) => Promise<void>;
 
 const STALLED_CLIENT_TIMEOUT_MS = 30_000;
+const BYTE_ORDER_MARK = "\uFEFF";
 
 export async function sendCsv(
   response: Response,
   fileName: string,
-  rows: Parameters<CsvWriter>[0],
+  batches: CsvBatches,
 ): Promise<void> {
   response.attachment(fileName).setTimeout(STALLED_CLIENT_TIMEOUT_MS);
-  // Spreadsheets read UTF-8 only after a byte order mark, and run text that starts like a formula.
-  const csvStream = stringify({
-    bom: true,
-    escape_formulas: true,
-    record_delimiter: "windows",
-    quoted_match: /[\r\n;\t]/,
-  });
-  await pipeline(rows, csvStream, response);
+  await pipeline(formatBatches(batches), response);
+}
+
+// Spreadsheets read UTF-8 only after a byte order mark, run text that starts like a formula, and
+// in some locales split cells at semicolons.
+async function* formatBatches(batches: CsvBatches): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK;
+  for await (const rows of batches) {
+    yield stringify(rows, {
+      escape_formulas: true,
+      record_delimiter: "windows",
+      quoted_match: ";",
+    });
+  }
 }
 
 export function roundRating(value: number | null | undefined): number | null {

@@ -33,5 +33,5 @@ export async function exportLeaderboard(
     entry.losses,
     formatInstant(entry.lastPlayedAt),
   ]);
-  await writeRows([HEADER, ...rows]);
+  await writeRows([[HEADER], rows]);
 }

@@ -34,10 +34,13 @@ export function exportMatches(
   );
 }
 
-async function* readRows(transaction: Transaction, competitionId: string): AsyncGenerator<CsvRow> {
-  yield HEADER;
+async function* readRows(
+  transaction: Transaction,
+  competitionId: string,
+): AsyncGenerator<CsvRow[]> {
+  yield [HEADER];
   for await (const matchRows of readAllMatches(transaction, competitionId)) {
-    yield* (await loadMatchDetails(transaction, competitionId, matchRows)).flatMap(toCsvRows);
+    yield (await loadMatchDetails(transaction, competitionId, matchRows)).flatMap(toCsvRows);
   }
 }
 

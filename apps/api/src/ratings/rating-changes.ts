@@ -2,7 +2,6 @@ import { setImmediate as yieldToEventLoop } from "node:timers/promises";
 import {
   createRatingSystem,
   getOutcome,
-  getParticipantIds,
   rateMatch,
   type MatchSide,
   type RatingSystem,
@@ -63,19 +62,14 @@ export async function* computeRatingChanges(
 
   for await (const batch of readInBatches<ReplayedMatch>(transaction, query, FETCH_SIZE)) {
     for (const chunk of splitIntoChunks(batch)) {
-      const newPlayerIds = new Set(
-        chunk.flatMap(getParticipantIds).filter((id) => !standings.has(id)),
-      );
-      const newStandings = await loadStandings(
-        transaction,
-        competition,
-        [...newPlayerIds],
-        range.start,
-      );
+      const newPlayerIds = findUnseenPlayerIds(chunk, standings);
+      const newStandings = await loadStandings(transaction, competition, newPlayerIds, range.start);
       for (const [playerId, standing] of newStandings) standings.set(playerId, standing);
 
-      yield chunk.flatMap((match) => applyMatch(system, standings, match));
       await yieldToEventLoop();
+      const changes: RatingChange[] = [];
+      for (const match of chunk) changes.push(...applyMatch(system, standings, match));
+      yield changes;
     }
   }
 }
@@ -128,6 +122,16 @@ function* splitIntoChunks(batch: readonly ReplayedMatch[]): Generator<ReplayedMa
     }
   }
   if (chunk.length > 0) yield chunk;
+}
+
+function findUnseenPlayerIds(chunk: readonly ReplayedMatch[], standings: Standings): string[] {
+  const unseenIds = new Set<string>();
+  for (const { sides } of chunk) {
+    for (const { playerIds } of sides) {
+      for (const playerId of playerIds) if (!standings.has(playerId)) unseenIds.add(playerId);
+    }
+  }
+  return [...unseenIds];
 }
 
 function applyMatch(

@@ -1,9 +1,9 @@
 import { sql } from "drizzle-orm";
-import type { Transaction } from "../db/database";
+import { startStatement, type Transaction } from "../db/database";
 import { players, ratingChanges, type CompetitionRow } from "../db/schema";
 import { unnestRows } from "../db/unnest";
 import { toRowValue, type Position } from "./position";
-import { computeRatingChanges, RATING_CHANGE_KEYS } from "./rating-changes";
+import { computeRatingChanges, RATING_CHANGE_KEYS, type RatingChange } from "./rating-changes";
 import { loadAffectedStandings, STANDING_KEYS, type Standings } from "./standings";
 
 /**
@@ -20,18 +20,36 @@ export async function replayRatings(
     delete from rating_changes
     where competition_id = ${competition.id} and (played_at, seq) >= ${toRowValue(start)}`);
 
-  for await (const changes of computeRatingChanges(
+  await storeRatingChanges(
     transaction,
-    competition,
-    { start },
-    standings,
-  )) {
-    const { columnNames, source } = unnestRows(ratingChanges, RATING_CHANGE_KEYS, changes);
-    await transaction.execute(sql`
-      insert into rating_changes (competition_id, ${columnNames})
-      select ${competition.id}::uuid, * from ${source}`);
-  }
+    competition.id,
+    computeRatingChanges(transaction, competition, { start }, standings),
+  );
   await storeStandings(transaction, standings);
+}
+
+/** PostgreSQL inserts each chunk while the next one is computed. */
+async function storeRatingChanges(
+  transaction: Transaction,
+  competitionId: string,
+  chunks: AsyncIterable<RatingChange[]>,
+): Promise<void> {
+  let pendingInsert: Promise<unknown> | undefined;
+  try {
+    for await (const changes of chunks) {
+      const { columnNames, source } = unnestRows(ratingChanges, RATING_CHANGE_KEYS, changes);
+      await pendingInsert;
+      pendingInsert = startStatement(
+        transaction,
+        sql`
+        insert into rating_changes (competition_id, ${columnNames})
+        select ${competitionId}::uuid, * from ${source}`,
+      );
+    }
+  } finally {
+    // A failed insert also fails the reads behind it. This reports the cause instead of them.
+    await pendingInsert;
+  }
 }
 
 async function storeStandings(transaction: Transaction, standings: Standings): Promise<void> {
