@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
+import type { RatingPoint } from "@/api/generated/types.gen";
+import { formatRating } from "@/format/numbers";
+import { fonts, useColors } from "@/theme";
+import type { ChartGeometry, PlotArea } from "./chartGeometry";
+import { getDateTicks } from "./chartTexts";
+
+const labelFontSize = 11;
+const maxDottedPointCount = 16;
+const minDensePointCount = 100;
+
+type ChartPlotProps = { points: RatingPoint[]; plot: PlotArea; geometry: ChartGeometry };
+
+/** The part of the chart that scrubbing leaves unchanged: axes, band and line. */
+export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElement {
+  const colors = useColors();
+  const { scaleX, scaleY, gridRatings, linePath, bandPath } = geometry;
+  const labelProps = { fontFamily: fonts.mono, fontSize: labelFontSize, fill: colors.textMuted };
+
+  function getTextAnchor(index: number): "start" | "middle" | "end" {
+    if (index === 0) return "start";
+    return index === points.length - 1 ? "end" : "middle";
+  }
+
+  return (
+    <G>
+      {gridRatings.map((rating) => (
+        <G key={rating}>
+          <Line
+            x1={plot.left}
+            x2={plot.right}
+            y1={scaleY(rating)}
+            y2={scaleY(rating)}
+            stroke={colors.border}
+          />
+          <SvgText {...labelProps} x={0} y={scaleY(rating) + labelFontSize / 3}>
+            {formatRating(rating)}
+          </SvgText>
+        </G>
+      ))}
+      {getDateTicks(points).map(({ index, label }) => (
+        <SvgText
+          key={index}
+          {...labelProps}
+          x={scaleX(index)}
+          y={plot.bottom + 2 * labelFontSize}
+          textAnchor={getTextAnchor(index)}
+        >
+          {label}
+        </SvgText>
+      ))}
+      {bandPath !== null && <Path d={bandPath} fill={colors.accent} fillOpacity={0.16} />}
+      <Path
+        d={linePath}
+        fill="none"
+        stroke={colors.accentText}
+        strokeWidth={points.length < minDensePointCount ? 2 : 1.25}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
+      {points.length <= maxDottedPointCount &&
+        points.map(({ rating }, index) => (
+          <Circle
+            key={index}
+            cx={scaleX(index)}
+            cy={scaleY(rating)}
+            r={3}
+            fill={colors.accentText}
+          />
+        ))}
+    </G>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from "expo-router";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import type { HeadToHead } from "@/api/generated/types.gen";
+import { describeRecord, formatRecord, type WinRecord } from "@/format/numbers";
+import { createThemedStyles, sizes, spacing } from "@/theme";
+import { Pressable } from "@/ui/Pressable";
+import { Section } from "@/ui/Section";
+import { Text } from "@/ui/Text";
+import { TextLink } from "@/ui/TextLink";
+
+const collapsedRowCount = 3;
+const segmentNames = ["wins", "draws", "losses"] as const;
+
+type HeadToHeadListProps = { competitionId: string; opponents: HeadToHead[] };
+
+export function HeadToHeadList({ competitionId, opponents }: HeadToHeadListProps): ReactElement {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(false);
+  // A link in place of a single row would save no space.
+  const isCollapsed = !isExpanded && opponents.length > collapsedRowCount + 1;
+  const shownOpponents = isCollapsed ? opponents.slice(0, collapsedRowCount) : opponents;
+  const recordLength = Math.max(...opponents.map((opponent) => formatRecord(opponent).length));
+
+  return (
+    <Section label="Head to head">
+      <View style={styles.rows}>
+        {shownOpponents.map((opponent) => (
+          <Pressable
+            key={opponent.playerId}
+            aria-label={`Against ${opponent.name}, ${describeRecord(opponent)}`}
+            onPress={() =>
+              router.push(`/competitions/${competitionId}/player/${opponent.playerId}`)
+            }
+            style={styles.row}
+          >
+            <Text variant="name" numberOfLines={2} style={styles.name}>
+              {opponent.name}
+            </Text>
+            <RecordBar record={opponent} />
+            <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+              {/* In a monospace font, equal lengths keep the bars aligned. */}
+              {formatRecord(opponent).padStart(recordLength, "\u00A0")}
+            </Text>
+          </Pressable>
+        ))}
+        {isCollapsed && (
+          <TextLink
+            label={`Show ${opponents.length - collapsedRowCount} more opponents`}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+      </View>
+    </Section>
+  );
+}
+
+function RecordBar({ record }: { record: WinRecord }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.bar}>
+      {segmentNames
+        .filter((name) => record[name] > 0)
+        .map((name) => (
+          <View key={name} style={[styles.segment, styles[name], { flexGrow: record[name] }]} />
+        ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  rows: { marginVertical: -spacing.sm },
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  name: { flex: 1 },
+  bar: { width: "32%", height: 6, flexDirection: "row", gap: 2 },
+  segment: { minWidth: 2, borderRadius: 1 },
+  wins: { backgroundColor: colors.positive },
+  draws: { backgroundColor: colors.border },
+  losses: { backgroundColor: colors.negative },
+}));

@@ -1,0 +1,60 @@
+import { scaleLinear, type ScaleLinear } from "d3-scale";
+import { area, line } from "d3-shape";
+import type { RatingPoint } from "@/api/generated/types.gen";
+
+// Keeps a run of draws from filling the chart with noise, and the gridlines on whole numbers.
+const minRatingSpan = 40;
+const gridlineCount = 4;
+
+export type PlotArea = { left: number; right: number; top: number; bottom: number };
+
+export type ChartGeometry = {
+  /** Maps a point's index to x. */
+  scaleX: ScaleLinear<number, number>;
+  /** Maps a rating to y. */
+  scaleY: ScaleLinear<number, number>;
+  gridRatings: number[];
+  linePath: string;
+  /** Null without RDs. */
+  bandPath: string | null;
+};
+
+/** Leaves room for the narrowest band only. A newcomer's RD would flatten the whole line. */
+function getRatingDomain(points: RatingPoint[]): [number, number] {
+  const ratings = points.map(({ rating }) => rating);
+  const lowest = Math.min(...ratings);
+  const highest = Math.max(...ratings);
+  const lowestRd = Math.min(...points.map(({ rd }) => rd ?? 0));
+  const padding = Math.max(lowestRd, (minRatingSpan - (highest - lowest)) / 2);
+  return [lowest - padding, highest + padding];
+}
+
+/**
+ * Spaces the points evenly, not by time: ratings move per match, and an evening's matches would
+ * otherwise collapse into one vertical line.
+ */
+export function getChartGeometry(points: RatingPoint[], plot: PlotArea): ChartGeometry {
+  const scaleX = scaleLinear([0, points.length - 1], [plot.left, plot.right]).clamp(true);
+  const scaleY = scaleLinear(getRatingDomain(points), [plot.bottom, plot.top]).nice().clamp(true);
+
+  const drawLine = line<RatingPoint>()
+    .x((_point, index) => scaleX(index))
+    .y(({ rating }) => scaleY(rating));
+  const drawBand = area<RatingPoint>()
+    .defined(({ rd }) => rd !== null)
+    .x((_point, index) => scaleX(index))
+    .y0(({ rating, rd }) => scaleY(rating - (rd ?? 0)))
+    .y1(({ rating, rd }) => scaleY(rating + (rd ?? 0)));
+
+  return {
+    scaleX,
+    scaleY,
+    gridRatings: scaleY.ticks(gridlineCount),
+    linePath: drawLine(points) ?? "",
+    bandPath: drawBand(points),
+  };
+}
+
+export function findNearestIndex({ scaleX }: ChartGeometry, x: number): number {
+  return Math.round(scaleX.invert(x));
+}

@@ -1,0 +1,98 @@
+import { useQueryClient } from "@tanstack/react-query";
+import Check from "lucide-react-native/icons/check";
+import { useRef, useState, type ReactElement } from "react";
+import { AccessibilityInfo, StyleSheet, View, type TextInput } from "react-native";
+import { addPlayer } from "@/api/generated/sdk.gen";
+import { invalidateCompetition } from "@/api/invalidateCompetition";
+import { useApiForm } from "@/api/useApiForm";
+import { formatList } from "@/format/text";
+import { spacing } from "@/theme";
+import { bindTextField } from "@/ui/bindTextField";
+import { Button } from "@/ui/Button";
+import { playSuccessHaptic } from "@/ui/haptics";
+import { Notice } from "@/ui/Notice";
+import { Sheet } from "@/ui/Sheet";
+import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
+import { TextField } from "@/ui/TextField";
+import { playerNameFieldProps, playerNameSchema } from "./playerNameField";
+
+const maxListedNameCount = 3;
+
+type AddPlayersSheetProps = { competitionId: string; onClose: () => void };
+
+export function AddPlayersSheet(props: AddPlayersSheetProps): ReactElement {
+  return (
+    <Sheet
+      title="Add players"
+      message="A name is enough. They need no account."
+      onClose={props.onClose}
+    >
+      <AddPlayersForm {...props} />
+    </Sheet>
+  );
+}
+
+function describeAddedNames(names: string[]): string {
+  const listedNames = names.slice(-maxListedNameCount);
+  const earlierCount = names.length - listedNames.length;
+  return `Added ${formatList(earlierCount > 0 ? [...listedNames, `${earlierCount} more`] : listedNames)}`;
+}
+
+function AddPlayersForm({ competitionId, onClose }: AddPlayersSheetProps): ReactElement {
+  const queryClient = useQueryClient();
+  const nameInput = useRef<TextInput>(null);
+  const [addedNames, setAddedNames] = useState<string[]>([]);
+  const { form, submit, submitError } = useApiForm({
+    initialValues: { name: "" },
+    schema: playerNameSchema,
+    onSubmit: async (body, { setValues, setTouched }) => {
+      const { data: player } = await addPlayer({ path: { competitionId }, body });
+      void invalidateCompetition(queryClient, competitionId);
+      playSuccessHaptic();
+      AccessibilityInfo.announceForAccessibility(`Added ${player.name}`);
+      setAddedNames((names) => [...names, player.name]);
+      nameInput.current?.focus();
+      void setTouched({}, false);
+      // Keeps whatever was typed of the next name while this one was being saved.
+      void setValues(({ name }) => ({ name: name.replace(body.name, "") }), false);
+    },
+  });
+
+  return (
+    <>
+      <TextField
+        ref={nameInput}
+        {...playerNameFieldProps}
+        {...bindTextField(form, "name")}
+        placeholder={addedNames.length > 0 ? "Next name" : undefined}
+        returnKeyType="next"
+        onSubmitEditing={submit}
+      />
+      {submitError ? (
+        <SubmitErrorNotice error={submitError} onRetry={submit} />
+      ) : (
+        addedNames.length > 0 && <Notice icon={Check} message={describeAddedNames(addedNames)} />
+      )}
+      <View style={styles.buttons}>
+        <Button
+          label={form.dirty ? "Cancel" : "Done"}
+          variant="secondary"
+          onPress={onClose}
+          style={styles.button}
+        />
+        <Button
+          label="Add"
+          isLoading={form.isSubmitting}
+          requiresConnection
+          onPress={submit}
+          style={styles.button}
+        />
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { flexDirection: "row", gap: spacing.sm },
+  button: { flex: 1 },
+});

@@ -1,0 +1,44 @@
+import { canManagePlayer } from "@laurel/core";
+import type { Competition } from "@/api/generated/types.gen";
+import { isInvitable, type RosterPlayer } from "./roster";
+
+const playerActions = [
+  "invite",
+  "revoke",
+  "rename",
+  "promote",
+  "demote",
+  "stepDown",
+  "deactivate",
+  "reactivate",
+  "remove",
+  "leave",
+] as const;
+
+export type PlayerAction = (typeof playerActions)[number];
+
+/** Lists what the signed-in user may do to `player`, in the order of the action sheet. */
+export function listPlayerActions(
+  competition: Pick<Competition, "playerId" | "role" | "archived">,
+  player: RosterPlayer,
+): PlayerAction[] {
+  const isOwn = player.id === competition.playerId;
+  const isLinked = player.userId !== null;
+  const canManage = canManagePlayer({ id: competition.playerId, role: competition.role }, player);
+  const canEdit = canManage && !competition.archived;
+
+  const isAllowed: Record<PlayerAction, boolean> = {
+    invite: canEdit && isInvitable(player),
+    revoke: canManage && player.invitation !== undefined,
+    rename: canEdit,
+    promote: canEdit && isLinked && player.role === "member",
+    demote: canEdit && !isOwn && player.role === "admin",
+    stepDown: canEdit && isOwn && player.role === "admin",
+    deactivate: canEdit && player.active,
+    reactivate: canEdit && !player.active,
+    // Without an account to unlink, removing is the same as deactivating.
+    remove: canEdit && isLinked && !isOwn,
+    leave: isOwn && player.role !== "owner",
+  };
+  return playerActions.filter((action) => isAllowed[action]);
+}
