@@ -46,7 +46,8 @@ export function Button({
   const colors = useColors();
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (requiresConnection && !isOnline);
-  const color = contentColors[variant];
+  const isFilled = variant === "primary" || variant === "danger";
+  const color = isUnavailable && isFilled ? "textMuted" : contentColors[variant];
 
   return (
     <Pressable
@@ -58,7 +59,7 @@ export function Button({
         styles.button,
         styles[variant],
         isCompact && styles.compact,
-        isUnavailable && styles.unavailable,
+        isUnavailable && (isFilled ? styles.unavailableFill : styles.unavailable),
         style,
       ]}
     >
@@ -94,6 +95,7 @@ const useStyles = createThemedStyles((colors) => ({
   dangerText: { minHeight: sizes.touchTarget },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
   unavailable: { opacity: 0.4 },
+  unavailableFill: { backgroundColor: colors.border },
   content: {
     flexDirection: "row",
     alignItems: "center",

@@ -3,6 +3,7 @@ import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { sizes, spacing } from "@/theme";
+import { getHeadingVariant } from "./getHeadingVariant";
 import { IconButton } from "./IconButton";
 import { navigateBack } from "./navigateBack";
 import { Text } from "./Text";
@@ -52,11 +53,7 @@ export function Header({
       </View>
       {largeTitle !== undefined && (
         <View style={styles.titleBlock}>
-          <Text
-            role="heading"
-            variant={largeTitle.length > 28 ? "heading" : "title"}
-            numberOfLines={2}
-          >
+          <Text role="heading" variant={getHeadingVariant(largeTitle, "title")} numberOfLines={2}>
             {largeTitle}
           </Text>
           {subtitle !== undefined && (
@@ -71,7 +68,12 @@ export function Header({
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: "row", alignItems: "center", padding: spacing.xs, paddingHorizontal: 6 },
+  bar: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingVertical: spacing.xs,
+    paddingHorizontal: 6,
+  },
   center: { flex: 1, alignItems: "center" },
   action: { minWidth: sizes.touchTarget },
   titleBlock: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },

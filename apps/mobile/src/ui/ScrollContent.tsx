@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
+import { useState, type ReactElement, type ReactNode } from "react";
+import { View, type StyleProp, type ViewStyle } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
-import { spacing } from "@/theme";
+import { createThemedStyles, spacing } from "@/theme";
 import { useRefreshControl } from "./useRefreshControl";
 
 // Keeps the focused field and its error clear of the footer, which sits on top of the keyboard.
@@ -19,21 +19,35 @@ export function ScrollContent({
   contentStyle,
   children,
 }: ScrollContentProps): ReactElement {
+  const styles = useStyles();
+  const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={keyboardClearance}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="interactive"
-      refreshControl={refreshControl}
-      contentContainerStyle={[styles.content, contentStyle]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
+    <View style={styles.container}>
+      <KeyboardAwareScrollView
+        onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
+        bottomOffset={keyboardClearance}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="interactive"
+        refreshControl={refreshControl}
+        contentContainerStyle={[styles.content, contentStyle]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {isScrolled && <View style={styles.topRule} />}
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  container: { flex: 1 },
+  topRule: {
+    position: "absolute",
+    top: 0,
+    width: "100%",
+    height: 1,
+    backgroundColor: colors.border,
+  },
   content: {
     flexGrow: 1,
     gap: spacing.lg,
@@ -41,4 +55,4 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
     paddingBottom: spacing.xl,
   },
-});
+}));

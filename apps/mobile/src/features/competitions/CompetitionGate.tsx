@@ -1,4 +1,6 @@
-import type { ReactElement } from "react";
+import { useQueryClient } from "@tanstack/react-query";
+import { useEffect, type ReactElement } from "react";
+import { listCompetitionsQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import type { Competition } from "@/api/generated/types.gen";
 import { GoneState } from "@/ui/GoneState";
 import { QueryFallback } from "@/ui/QueryFallback";
@@ -18,8 +20,14 @@ export function CompetitionGate({
   skeleton,
   children,
 }: CompetitionGateProps): ReactElement {
+  const queryClient = useQueryClient();
   const query = useCompetition();
   const isGone = query.error?.status === 404;
+
+  useEffect(() => {
+    if (isGone) void queryClient.invalidateQueries({ queryKey: listCompetitionsQueryKey() });
+  }, [isGone, queryClient]);
+
   if (query.data && !isGone) return children(query.data);
 
   return (

@@ -26,7 +26,7 @@ export function FirstSteps({ competition }: { competition: Competition }): React
       title="First place is open"
       message={
         !archived && canEnterResults(role, reportingPolicy)
-          ? "Play a game and enter the result to start the ranking."
+          ? "Play a game, then enter the result."
           : "The ranking starts with the first result."
       }
     />

@@ -1,34 +1,33 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatCount, formatRating, formatRd, formatRecord } from "@/format/numbers";
 import { joinDetails } from "@/format/text";
 import { spacing } from "@/theme";
 import { Chip } from "@/ui/Chip";
+import { getHeadingVariant } from "@/ui/getHeadingVariant";
 import { Panel } from "@/ui/Panel";
 import { Pressable } from "@/ui/Pressable";
 import { RatingDelta } from "@/ui/RatingDelta";
 import { Text } from "@/ui/Text";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 import { Wreath } from "@/ui/Wreath";
 import { describeEntry, formatLastPlayed } from "./entryTexts";
 import type { EntryProps } from "./LeaderboardRow";
 import { RdTarget } from "./RdTarget";
 
-// In text-scaled points. Below this, the wreath would squeeze the name.
-const minWidthForWreath = 340;
-
 export function LeaderPanel({ entry, isOwn, onOpen, onExplainRd }: EntryProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const lastPlayed = formatLastPlayed(entry);
 
   return (
     <Pressable aria-label={describeEntry(entry, isOwn)} onPress={() => onOpen(entry)}>
       <Panel contentStyle={styles.content}>
-        {width / fontScale >= minWidthForWreath && <Wreath size={60} symbol="1" />}
+        {!isNarrow && <Wreath size={60} symbol="1" />}
         <View style={styles.player}>
           <Text variant="label" color="accentText">
             {joinDetails("Leader", isOwn && "you")}
           </Text>
-          <Text variant="heading" numberOfLines={3} style={styles.name}>
+          <Text variant={getHeadingVariant(entry.name, "heading")} numberOfLines={3}>
             {entry.name}
           </Text>
           <Text variant="meta" color="textMuted">
@@ -68,7 +67,7 @@ export function LeaderPanel({ entry, isOwn, onOpen, onExplainRd }: EntryProps): 
 const styles = StyleSheet.create({
   content: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14 },
   player: { flex: 1 },
-  name: { fontSize: 21 },
+
   provisional: { alignSelf: "flex-start", marginTop: 6 },
   rating: { alignItems: "flex-end" },
 });

@@ -102,7 +102,7 @@ export function Leaderboard({
             )}
             {isGlicko && exampleEntry && (
               <TextLink
-                label="About RD and provisional"
+                label="What do RD and provisional mean?"
                 icon={Info}
                 onPress={() => setExplainedEntry(exampleEntry)}
               />

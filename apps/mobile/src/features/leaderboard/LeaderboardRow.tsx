@@ -8,6 +8,7 @@ import { Chip } from "@/ui/Chip";
 import { Pressable } from "@/ui/Pressable";
 import { RatingDelta } from "@/ui/RatingDelta";
 import { Text } from "@/ui/Text";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 import { describeEntry, formatLastPlayed } from "./entryTexts";
 import { RdTarget } from "./RdTarget";
 
@@ -23,7 +24,9 @@ export type EntryProps = {
 export function LeaderboardRow({ entry, isOwn, onOpen, onExplainRd }: EntryProps): ReactElement {
   const styles = useStyles();
   const { rank, rd, played, lastChange } = entry;
+  const isNarrow = useIsNarrow();
   const lastPlayed = formatLastPlayed(entry);
+  const delta = lastChange !== null && <RatingDelta change={lastChange} />;
 
   return (
     <Pressable
@@ -40,28 +43,31 @@ export function LeaderboardRow({ entry, isOwn, onOpen, onExplainRd }: EntryProps
         {rank ?? "–"}
       </Text>
       <View style={styles.player}>
-        <View style={styles.nameRow}>
+        <View style={styles.line}>
           <Text variant="name" numberOfLines={2} style={styles.name}>
             {entry.name}
           </Text>
           {isOwn && <Chip label="You" tone="accent" />}
+        </View>
+        <View style={styles.line}>
+          <Text variant="meta" color="textMuted">
+            {played === 0 ? "No games yet" : joinDetails(String(played), formatRecord(entry))}
+          </Text>
           {entry.provisional && (
             <RdTarget onPress={() => onExplainRd(entry)}>
               <Chip label="Provisional" />
             </RdTarget>
           )}
         </View>
-        <Text variant="meta" color="textMuted">
-          {played === 0 ? "No games yet" : joinDetails(String(played), formatRecord(entry))}
-        </Text>
         {lastPlayed !== null && (
           <Text variant="meta" color="textMuted">
             {lastPlayed}
           </Text>
         )}
       </View>
-      {lastChange !== null && <RatingDelta change={lastChange} />}
+      {!isNarrow && delta}
       <View style={styles.rating}>
+        {isNarrow && delta}
         <Text variant="number" color={rank === null ? "textMuted" : "text"}>
           {formatRating(entry.rating)}
         </Text>
@@ -90,7 +96,7 @@ const useStyles = createThemedStyles((colors) => ({
   ownRow: { backgroundColor: colors.accentBackground },
   rank: { minWidth: 26, fontSize: 14 },
   player: { flex: 1 },
-  nameRow: {
+  line: {
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",

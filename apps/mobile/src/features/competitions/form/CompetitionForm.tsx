@@ -1,4 +1,5 @@
 import { LIMITS } from "@laurel/core";
+import type { FormikErrors } from "formik";
 import type { ReactElement } from "react";
 import { useApiForm } from "@/api/useApiForm";
 import { bindTextField } from "@/ui/bindTextField";
@@ -25,9 +26,15 @@ type CompetitionFormProps = {
   initialValues: CompetitionFormValues;
   /** Replaces the rating system's fields when those cannot be changed. */
   lockedRatingSystem?: ReactElement;
-  save: (output: CompetitionFormOutput) => Promise<unknown>;
+  /** Passes `callbacks` to mutateAsync, which skips them if the user has left meanwhile. */
+  save: (output: CompetitionFormOutput, callbacks: { onSuccess: () => void }) => Promise<unknown>;
   onSaved: () => void;
 };
+
+/** The server refuses `params` as a whole when a result locked them after the form opened. */
+function getParamsError({ params }: FormikErrors<CompetitionFormValues>): string | undefined {
+  return typeof params === "string" ? params : undefined;
+}
 
 export function CompetitionForm({
   title,
@@ -41,9 +48,12 @@ export function CompetitionForm({
     initialValues,
     schema: competitionFormSchema,
     onSubmit: async (output) => {
-      await save(output);
-      leaveGuard.allowLeave();
-      onSaved();
+      await save(output, {
+        onSuccess: () => {
+          leaveGuard.allowLeave();
+          onSaved();
+        },
+      });
     },
   });
   const { form } = apiForm;
@@ -67,7 +77,7 @@ export function CompetitionForm({
         />
         <TextField
           label="Description"
-          placeholder="Optional: house rules, where and when"
+          placeholder="Optional, such as house rules"
           multiline
           maxLength={LIMITS.descriptionLength}
           hasCounter={form.values.description !== ""}
@@ -80,6 +90,7 @@ export function CompetitionForm({
             onChangeSystem={(system) => void form.setFieldValue("system", system)}
           />
         )}
+        <FieldError message={form.errors.system ?? getParamsError(form.errors)} />
         <Section label="Who plays">
           <RadioList
             label="Who plays"

@@ -27,7 +27,7 @@ export function CreateCompetitionScreen(): ReactElement {
       title="New competition"
       submitLabel="Create competition"
       initialValues={initialValues}
-      save={(settings) => creation.mutateAsync({ body: { ...settings, id } })}
+      save={(settings, callbacks) => creation.mutateAsync({ body: { ...settings, id } }, callbacks)}
       onSaved={() => router.replace(`/competitions/${id}/leaderboard`)}
     />
   );

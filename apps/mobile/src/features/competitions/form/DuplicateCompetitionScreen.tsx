@@ -59,19 +59,22 @@ function DuplicateForm({ header, original }: DuplicateFormProps): ReactElement {
     initialValues: getInitialValues(original),
     schema: duplicateFormSchema,
     onSubmit: async (settings) => {
-      await duplication.mutateAsync({
-        path: { competitionId: original.id },
-        body: { ...settings, id },
-      });
-      leaveGuard.allowLeave();
-      showSuccessToast("Competition duplicated");
-      router.dismissTo("/");
-      router.push(`/competitions/${id}/leaderboard`);
+      await duplication.mutateAsync(
+        { path: { competitionId: original.id }, body: { ...settings, id } },
+        { onSuccess: openCopy },
+      );
     },
   });
   const { form } = apiForm;
   const { values } = form;
   const leaveGuard = useLeaveGuard(form.dirty);
+
+  function openCopy(): void {
+    leaveGuard.allowLeave();
+    showSuccessToast("Competition duplicated");
+    router.dismissTo("/");
+    router.push(`/competitions/${id}/leaderboard`);
+  }
 
   function changeSystem(system: SystemName): void {
     const isNameSuggested = values.name === suggestDuplicateName(original.name, values.system);

@@ -50,11 +50,14 @@ function EditForm({ competition }: { competition: Competition }): ReactElement {
           />
         ) : undefined
       }
-      save={({ system, params, ...settings }) =>
-        update.mutateAsync({
-          path: { competitionId: id },
-          body: locked ? settings : { ...settings, system, params },
-        })
+      save={({ system, params, ...settings }, callbacks) =>
+        update.mutateAsync(
+          {
+            path: { competitionId: id },
+            body: locked ? settings : { ...settings, system, params },
+          },
+          callbacks,
+        )
       }
       onSaved={() => {
         showSuccessToast("Changes saved");

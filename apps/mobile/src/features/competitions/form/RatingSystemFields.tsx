@@ -6,7 +6,6 @@ import type { ApiForm } from "@/api/useApiForm";
 import { spacing } from "@/theme";
 import { bindTextField } from "@/ui/bindTextField";
 import { Card } from "@/ui/Card";
-import { FieldError } from "@/ui/FieldError";
 import { Notice } from "@/ui/Notice";
 import { RadioList } from "@/ui/RadioList";
 import { Section } from "@/ui/Section";
@@ -42,7 +41,7 @@ export function RatingSystemFields<Values extends RatingFieldValues>({
         value={system}
         onChange={onChangeSystem}
       />
-      <FieldError message={form.getFieldMeta("system").error} />
+
       {isAdjusting ? (
         <Card style={styles.fields}>
           {getParamNames(system).map((name) => (
@@ -71,7 +70,7 @@ export function RatingSystemFields<Values extends RatingFieldValues>({
           action={
             advice.shouldSuggestC
               ? {
-                  label: `Use c = ${suggestedC}`,
+                  label: `Lower growth to c = ${suggestedC}`,
                   onPress: () => void form.setFieldValue("params.c", String(suggestedC)),
                 }
               : undefined

@@ -11,12 +11,12 @@ export const systemOptions: RadioOption<SystemName>[] = [
   {
     value: "glicko1",
     label: systemLabels.glicko1,
-    description: "Tracks how sure a rating is, so newcomers find their level fast.",
+    description: "Newcomers move fast, and regulars settle down.",
   },
   {
     value: "glicko2",
     label: systemLabels.glicko2,
-    description: "Like Glicko-1, and also allows for players whose form swings.",
+    description: "Like Glicko-1, but also follows swings in form.",
   },
 ];
 

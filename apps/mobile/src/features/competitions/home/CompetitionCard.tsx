@@ -10,6 +10,7 @@ import { joinDetails, joinLabelParts } from "@/format/text";
 import { createThemedStyles, sizes, spacing } from "@/theme";
 import { Card } from "@/ui/Card";
 import { Chip } from "@/ui/Chip";
+import { getHeadingVariant } from "@/ui/getHeadingVariant";
 import { Icon } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
 import { RatingDelta } from "@/ui/RatingDelta";
@@ -48,7 +49,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
         style={styles.summary}
       >
         <View style={styles.titleRow}>
-          <Text variant="heading" numberOfLines={3} style={styles.fill}>
+          <Text variant={getHeadingVariant(name, "heading")} numberOfLines={3} style={styles.fill}>
             {name}
           </Text>
           <View style={styles.role}>

@@ -1,0 +1,150 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import type { Competition } from "@/api/generated/types.gen";
+import { pressButton } from "../support/actions";
+import { pressControl } from "../support/pressControl";
+import { addPlayer, createLadder, submitWin, type TestUser } from "../support/factories";
+import { setOnline } from "../support/network";
+import { pullToRefresh } from "../support/pullToRefresh";
+import { renderApp, type RenderedApp } from "../support/renderApp";
+import { clearFault, setFault } from "../support/server";
+
+function openLeaderboard(user: TestUser, { id }: Competition): Promise<RenderedApp> {
+  return renderApp(user, `/competitions/${id}/leaderboard`);
+}
+
+async function openAfterAdaBeatsBen(system: Competition["system"]): Promise<void> {
+  const { owner, competition, ada, ben } = await createLadder({ system });
+  await submitWin(owner, competition, ada.id, ben.id);
+  await openLeaderboard(owner, competition);
+  await screen.findByText("Leader");
+}
+
+describe("Leaderboard", () => {
+  it("reads an Elo row as one sentence", async () => {
+    await openAfterAdaBeatsBen("elo");
+
+    const name = "2nd, Ben, rating 1484, down 16, 1 game, 0 wins, 0 draws, 1 loss";
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  });
+
+  it("includes RD and provisional in the leader's panel under Glicko", async () => {
+    await openAfterAdaBeatsBen("glicko2");
+
+    const name =
+      "1st, Ada, rating 1662, up 162, RD 290, provisional, 1 game, 1 win, 0 draws, 0 losses";
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  });
+
+  it("gives a player without a match no rank", async () => {
+    await openAfterAdaBeatsBen("elo");
+
+    const name = "Unranked, Maya Chen, you, rating 1500, 0 games";
+    expect(screen.getByRole("button", { name })).toBeOnTheScreen();
+  });
+
+  it("shows plain rows when first place is shared", async () => {
+    const { owner, competition, ada, ben } = await createLadder();
+    const cleo = await addPlayer(owner, competition, "Cleo");
+    await submitWin(owner, competition, ada.id, ben.id);
+    await submitWin(owner, competition, cleo.id, competition.playerId);
+
+    await openLeaderboard(owner, competition);
+
+    expect(await screen.findAllByRole("button", { name: /^1st/ })).toHaveLength(2);
+    expect(screen.queryByText("Leader")).toBeNull();
+  });
+
+  it("shows when an idle player last played", async () => {
+    const { owner, competition, ada, ben } = await createLadder();
+    await submitWin(owner, competition, ada.id, ben.id, new Date("2020-03-04T12:00").toISOString());
+    await submitWin(owner, competition, ada.id, competition.playerId);
+
+    await openLeaderboard(owner, competition);
+
+    expect(await screen.findByText("Last played 4 Mar 2020")).toBeOnTheScreen();
+  });
+
+  it("opens a player from their row", async () => {
+    const { owner, competition, ada } = await createLadder();
+    const app = await openLeaderboard(owner, competition);
+
+    await pressButton(/Ada/);
+
+    expect(app.getPathname()).toBe(`/competitions/${competition.id}/player/${ada.id}`);
+  });
+
+  it("has no provisional toggle under Elo", async () => {
+    await openAfterAdaBeatsBen("elo");
+
+    expect(screen.queryByRole("switch")).toBeNull();
+  });
+
+  it("says so when the toggle hides everyone", async () => {
+    await openAfterAdaBeatsBen("glicko2");
+
+    await pressControl("switch", "Hide provisional");
+
+    expect(screen.getByText("Everyone is still provisional")).toBeOnTheScreen();
+  });
+
+  it("explains a tapped RD with that player's numbers", async () => {
+    await openAfterAdaBeatsBen("glicko2");
+
+    fireEvent.press(screen.getByText("RD 350"));
+
+    const example = "With RD 350, Maya Chen is very likely between 800 and 2200.";
+    expect(await screen.findByText(example)).toBeOnTheScreen();
+  });
+
+  it("says what to do before the first result", async () => {
+    const { owner, competition } = await createLadder();
+
+    await openLeaderboard(owner, competition);
+
+    expect(await screen.findByText("Play a game, then enter the result.")).toBeOnTheScreen();
+  });
+
+  it("shows a new result after a pull to refresh", async () => {
+    const { owner, competition, ada, ben } = await createLadder();
+    await openLeaderboard(owner, competition);
+    await screen.findByText("First place is open");
+    await submitWin(owner, competition, ada.id, ben.id);
+
+    await pullToRefresh();
+
+    expect(await screen.findByText("1516")).toBeOnTheScreen();
+  });
+
+  it("shows a skeleton while loading", async () => {
+    const { owner, competition } = await createLadder();
+    await setFault({ kind: "delay", path: "/leaderboard$", delayMs: 3000 });
+
+    await openLeaderboard(owner, competition);
+
+    await screen.findByRole("tab", { name: "Leaderboard" });
+    expect(screen.getByRole("progressbar", { name: "Loading" })).toBeOnTheScreen();
+  });
+
+  it("loads after Retry", async () => {
+    const { owner, competition } = await createLadder();
+    await setFault({ kind: "500", path: "/leaderboard$" });
+    await openLeaderboard(owner, competition);
+    await screen.findByText("That didn’t load");
+    await clearFault();
+
+    await pressButton("Retry");
+
+    expect(await screen.findByText("Ada")).toBeOnTheScreen();
+  });
+
+  it("says offline that a leaderboard which never loaded is not saved", async () => {
+    const { owner, competition } = await createLadder();
+    await setFault({ kind: "unreachable", path: "/leaderboard$" });
+    await openLeaderboard(owner, competition);
+    await screen.findByText("That didn’t load");
+
+    setOnline(false);
+
+    expect(screen.getByText("Not saved on this phone yet")).toBeOnTheScreen();
+  });
+});
