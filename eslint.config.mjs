@@ -1,7 +1,7 @@
 import js from "@eslint/js";
 import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
-import tseslint from "typescript-eslint";
+import { configs as typescriptConfigs } from "typescript-eslint";
 
 const mobileSource = "apps/mobile/src";
 const apiSource = "apps/api/src";
@@ -27,6 +27,14 @@ const barrelImports = ["date-fns", "lucide-react-native"].map((name) => ({
   message: "Import by path: Metro bundles everything that an index file exports.",
 }));
 
+// The browser preview and Node have these, so no test would notice that a phone does not.
+const missingInHermes = [
+  { property: "toSorted" },
+  ...["DisplayNames", "ListFormat", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
+    (property) => ({ object: "Intl", property }),
+  ),
+].map((member) => ({ ...member, message: "Hermes does not implement it." }));
+
 export default defineConfig(
   globalIgnores([
     "**/dist",
@@ -40,7 +48,7 @@ export default defineConfig(
   expoConfig,
   {
     files: ["**/*.{ts,tsx}"],
-    extends: [tseslint.configs.recommendedTypeChecked],
+    extends: [typescriptConfigs.recommendedTypeChecked],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       "@typescript-eslint/consistent-type-imports": ["error", { fixStyle: "inline-type-imports" }],
@@ -69,6 +77,10 @@ export default defineConfig(
   {
     files: [`${mobileSource}/**`],
     rules: { "no-restricted-imports": ["error", { paths: barrelImports }] },
+  },
+  {
+    files: [`${mobileSource}/**`, "packages/core/src/**"],
+    rules: { "no-restricted-properties": ["error", ...missingInHermes] },
   },
   {
     files: [`${mobileSource}/services/device/**`],

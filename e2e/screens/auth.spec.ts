@@ -76,3 +76,26 @@ test("unknown route", async ({ page }) => {
   await expect(page.getByText("There is nothing here")).toBeVisible();
   await captureScreen(page, "not-found");
 });
+
+test("linking Google to an existing account", async ({ page }) => {
+  const { email } = await createUser();
+  page.once("dialog", (dialog) => void dialog.accept(email));
+  await openApp(page, null);
+  await page.getByRole("button", { name: "Continue with Google" }).click();
+  await expect(page.getByText("Link Google to your account")).toBeVisible();
+  await captureScreen(page, "sign-in-link-google");
+});
+
+test("render error", async ({ page }) => {
+  await openApp(page, await createUser());
+  await page.waitForFunction(() =>
+    localStorage.getItem("offline-cache")?.includes("listCompetitions"),
+  );
+  await page.addInitScript(() => {
+    const cache = localStorage.getItem("offline-cache") ?? "";
+    localStorage.setItem("offline-cache", cache.replaceAll('"items":[]', '"items":null'));
+  });
+  await page.reload();
+  await expect(page.getByRole("button", { name: "Try again" })).toBeVisible();
+  await captureScreen(page, "render-error");
+});

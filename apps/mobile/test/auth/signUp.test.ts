@@ -74,3 +74,11 @@ it("starts from the address typed on Sign-in", async () => {
   await screen.findByLabelText("Name");
   expect(screen.getByLabelText("E-mail")).toHaveDisplayValue("maya@example.com");
 });
+
+it("asks before leaving a filled form", async () => {
+  await fillSignUpForm();
+
+  await pressButton("Back");
+
+  expect(await screen.findByText("Discard your details?")).toBeOnTheScreen();
+});

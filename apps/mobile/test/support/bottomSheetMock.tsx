@@ -15,5 +15,5 @@ export const bottomSheetMock = {
   ...jest.requireActual<object>("@gorhom/bottom-sheet/mock"),
   BottomSheetModal,
   BottomSheetModalProvider: PortalProvider,
-  useBottomSheetScrollableCreator: () => ScrollView,
+  useBottomSheetScrollableCreator: (): typeof ScrollView => ScrollView,
 };

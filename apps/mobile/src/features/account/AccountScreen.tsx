@@ -27,7 +27,6 @@ export function AccountScreen(): ReactElement {
           <ListRow
             icon={Pencil}
             title="Edit name and username"
-            subtitle="Others invite you by username or e-mail."
             hasChevron
             requiresConnection
             onPress={() => setOpenSheet("editProfile")}

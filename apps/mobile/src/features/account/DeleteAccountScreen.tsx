@@ -11,6 +11,7 @@ import { endSession } from "@/features/auth/session";
 import { formatCount } from "@/format/numbers";
 import { Button } from "@/ui/Button";
 import { ConfirmSheet } from "@/ui/ConfirmSheet";
+import { FullBleed } from "@/ui/FullBleed";
 import { Header } from "@/ui/Header";
 import { QueryFallback } from "@/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/ui/RefreshErrorNotice";
@@ -30,6 +31,34 @@ function describeDeletion(ownedCount: number): string {
   return `${subject} will be deleted in ${LIMITS.deletionGraceDays} days. After that, nothing can be restored.`;
 }
 
+function Consequences(): ReactElement {
+  return (
+    <>
+      <Fact
+        icon={CalendarClock}
+        title={`You have ${LIMITS.deletionGraceDays} days to change your mind`}
+        description="You are signed out everywhere at once. Sign in within that time to keep your account."
+      />
+      <Fact
+        icon={UserX}
+        title="Your name and address are erased"
+        description="Your past results show as “Deleted player”, so nobody else’s rating changes."
+      />
+    </>
+  );
+}
+
+const skeleton = (
+  <ScrollContent>
+    <Consequences />
+    <FullBleed>
+      <Skeleton>
+        <SkeletonRows rowCount={2} leadingSize={0} />
+      </Skeleton>
+    </FullBleed>
+  </ScrollContent>
+);
+
 export function DeleteAccountScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const competitions = useQuery(listCompetitionsOptions());
@@ -39,11 +68,6 @@ export function DeleteAccountScreen(): ReactElement {
   });
 
   if (!competitions.data) {
-    const skeleton = (
-      <Skeleton>
-        <SkeletonRows rowCount={4} leadingSize={22} />
-      </Skeleton>
-    );
     return (
       <Screen header={header}>
         <QueryFallback query={competitions} skeleton={skeleton} />
@@ -66,16 +90,7 @@ export function DeleteAccountScreen(): ReactElement {
     >
       <ScrollContent onRefresh={competitions.refetch}>
         <RefreshErrorNotice query={competitions} />
-        <Fact
-          icon={CalendarClock}
-          title={`You have ${LIMITS.deletionGraceDays} days to change your mind`}
-          description="You are signed out everywhere at once. Sign in within that time to keep your account."
-        />
-        <Fact
-          icon={UserX}
-          title="Your name and address are erased"
-          description="Your past results show as “Deleted player”, so nobody else’s rating changes."
-        />
+        <Consequences />
         {ownedCompetitions.length > 0 && <OwnedCompetitions competitions={ownedCompetitions} />}
       </ScrollContent>
       {isConfirming && (

@@ -1,7 +1,9 @@
 import { useMutation } from "@tanstack/react-query";
 import { useEffect, useState, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { requestPasswordResetMutation } from "@/api/generated/@tanstack/react-query.gen";
 import { useIsOnline } from "@/services/network";
+import { Text } from "@/ui/Text";
 import { showErrorToast, showSuccessToast } from "@/ui/Toast";
 import { AlternativeLink } from "./AlternativeLink";
 
@@ -26,12 +28,24 @@ export function ResendCodeLink({ email }: { email: string }): ReactElement {
     return () => clearTimeout(timer);
   }, [remainingSeconds]);
 
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="textMuted" align="center" style={styles.countdown}>
+        No code? Ask again in {remainingSeconds} s
+      </Text>
+    );
+  }
   return (
     <AlternativeLink
       question="No code?"
-      label={remainingSeconds > 0 ? `Send again in ${remainingSeconds} s` : "Send again"}
-      isDisabled={remainingSeconds > 0 || resend.isPending || !isOnline}
+      label="Send again"
+      isDisabled={resend.isPending || !isOnline}
       onPress={() => resend.mutate({ body: { email } })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // As tall as the link that replaces it.
+  countdown: { paddingVertical: 11 },
+});

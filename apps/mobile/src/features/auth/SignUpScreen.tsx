@@ -14,6 +14,7 @@ import { ScrollContent } from "@/ui/ScrollContent";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
+import { useLeaveGuard } from "@/ui/useLeaveGuard";
 import { AlternativeLink } from "./AlternativeLink";
 import {
   displayNameFieldProps,
@@ -52,6 +53,7 @@ export function SignUpScreen(): ReactElement {
       startSession(data);
     },
   });
+  const leaveGuard = useLeaveGuard(form.dirty, "Discard your details?");
   const { displayName } = form.values;
   const suggestedUsername = displayName.trim() && suggestUsername(displayName);
 
@@ -102,6 +104,7 @@ export function SignUpScreen(): ReactElement {
           />
         </View>
       </ScrollContent>
+      {leaveGuard.sheet}
     </Screen>
   );
 }

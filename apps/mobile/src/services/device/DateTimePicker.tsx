@@ -20,7 +20,12 @@ function IosPicker({ value, maximumDate, onChange }: DateTimePickerProps): React
 }
 
 /** Android has no combined picker, so a date dialog is followed by a time dialog. */
-function AndroidPicker({ value, maximumDate, onChange, onClose }: DateTimePickerProps): null {
+export function AndroidPicker({
+  value,
+  maximumDate,
+  onChange,
+  onClose,
+}: DateTimePickerProps): null {
   function openTimeDialog(date: Date): void {
     DateTimePickerAndroid.open({
       mode: "time",
