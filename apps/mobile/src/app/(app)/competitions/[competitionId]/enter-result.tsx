@@ -1,0 +1,1 @@
+export { EnterResultScreen as default } from "@/features/result-entry/EnterResultScreen";

@@ -1,0 +1,76 @@
+import type { Actor, Match } from "@/api/generated/types.gen";
+import { formatRelativeDateTime } from "@/format/dates";
+import { formatCount, formatNumber } from "@/format/numbers";
+import { formatList, getFirstName } from "@/format/text";
+
+/** What a saved match and a previewed one have in common. */
+export type NamedSide = { placement: number; score: number | null; members: { name: string }[] };
+
+const maxListedNameCount = 3;
+
+export function sortByPlacement<Side extends { placement: number }>(sides: Side[]): Side[] {
+  return [...sides].sort((a, b) => a.placement - b.placement);
+}
+
+/** "Ada, Ben and Cy", or "Ada, Ben and 4 others". */
+export function formatNames(members: { name: string }[]): string {
+  const names = members.map(({ name }) => name);
+  if (names.length <= maxListedNameCount) return formatList(names);
+  const listedNames = names.slice(0, maxListedNameCount - 1);
+  return formatList([...listedNames, formatCount(names.length - listedNames.length, "other")]);
+}
+
+/** "11–8". Null unless exactly two sides have scores. */
+function formatScoreline(sides: NamedSide[]): string | null {
+  const scores = sortByPlacement(sides).flatMap(({ score }) => score ?? []);
+  if (scores.length !== 2) return null;
+  // A dash between negative numbers would read as another minus sign.
+  return scores.map(formatNumber).join(scores.some((score) => score < 0) ? " to " : "–");
+}
+
+/** "Maya Chen wins 11–8", "Ada and Ben share first place", "Draw". */
+export function formatHeadline(sides: NamedSide[]): string {
+  const firstSides = sides.filter(({ placement }) => placement === 1);
+  const winners = firstSides.flatMap(({ members }) => members);
+  const scoreline = formatScoreline(sides);
+  const suffix = scoreline ? ` ${scoreline}` : "";
+
+  if (firstSides.length === sides.length) return `Draw${suffix}`;
+  if (firstSides.length > 1) return `${formatNames(winners)} share first place`;
+  return `${formatNames(winners)} ${winners.length === 1 ? "wins" : "win"}${suffix}`;
+}
+
+/** Identifies a match in a sentence: "Maya Chen 11–9 Jonas Weber, today 12:15". */
+export function formatSummary({ sides, playedAt }: Match, now = new Date()): string {
+  const time = formatRelativeDateTime(playedAt, now);
+  const [first, second] = sortByPlacement(sides);
+  if (!first || !second || sides.length > 2) return `${formatHeadline(sides)}, ${time}`;
+
+  const verb = first.placement === second.placement ? "drew with" : "beat";
+  const result = formatScoreline(sides) ?? verb;
+  return `${formatNames(first.members)} ${result} ${formatNames(second.members)}, ${time}`;
+}
+
+/** "you", or the actor's first name. */
+export function formatActor(actor: Actor, ownPlayerId: string): string {
+  return actor.playerId === ownPlayerId ? "you" : getFirstName(actor.name);
+}
+
+/** The server stores a withdrawal as a rejection by whoever entered the match. */
+export function isWithdrawn({ status, enteredBy, reviewedBy }: Match): boolean {
+  return status === "rejected" && reviewedBy?.playerId === enteredBy.playerId;
+}
+
+export function isStruckThrough({ status }: Match): boolean {
+  return status === "voided" || status === "rejected";
+}
+
+/** Says why a voided or rejected match does not count. */
+export function formatStatusNote(match: Match, ownPlayerId: string): string | null {
+  if (match.voidedBy) {
+    return `Voided by ${formatActor(match.voidedBy, ownPlayerId)}: ${match.voidReason}`;
+  }
+  if (match.status !== "rejected" || !match.reviewedBy) return null;
+  const verb = isWithdrawn(match) ? "Withdrawn" : "Rejected";
+  return `${verb} by ${formatActor(match.reviewedBy, ownPlayerId)}`;
+}
