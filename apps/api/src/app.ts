@@ -1,3 +1,4 @@
+import { constants } from "node:zlib";
 import compression from "compression";
 import express, { type Express } from "express";
 import helmet from "helmet";
@@ -16,7 +17,9 @@ export function createApp(context: Context, { trustedProxyCount = 0 }: AppOption
   const app = express();
   app.set("trust proxy", trustedProxyCount);
   app.set("etag", false);
-  app.use(createRequestLogger(context.logger), helmet(), compression());
+  app.use(createRequestLogger(context.logger), helmet());
+  // Higher levels take twice as long on a large leaderboard, and save little.
+  app.use(compression({ level: constants.Z_BEST_SPEED }));
 
   const openApiDocument = createOpenApiDocument(routes);
   app.get("/openapi.json", (_request, response) => response.json(openApiDocument));

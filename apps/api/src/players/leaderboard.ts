@@ -1,7 +1,7 @@
 import { isIdle, isProvisional, rankPlayers } from "@laurel/core";
-import { eq } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Database } from "../db/database";
-import { players, type PlayerRow } from "../db/schema";
+import type { PlayerRow } from "../db/schema";
 import { getLastChange } from "./ranking";
 
 export type LeaderboardEntry = Pick<
@@ -15,14 +15,37 @@ export type LeaderboardEntry = Pick<
   idle: boolean;
 };
 
+type RosterRow = Omit<
+  LeaderboardEntry,
+  "lastPlayedAt" | "rank" | "provisional" | "lastChange" | "idle"
+> &
+  Pick<PlayerRow, "active" | "previousRating"> & { lastPlayedAt: string | null };
+
 export async function getLeaderboard(
   database: Database,
   competitionId: string,
 ): Promise<LeaderboardEntry[]> {
-  const {
-    id: playerId,
+  // With thousands of players, the query builder's row mapping takes longer than the query.
+  const { rows } = await database.execute<RosterRow>(sql`
+    select id as "playerId", name, active, rating, rd, vol, played, wins, draws, losses,
+      previous_rating as "previousRating", last_played_at as "lastPlayedAt"
+    from players
+    where competition_id = ${competitionId}
+    order by name_key`);
+
+  const latestPlayedAt = new Date(
+    Math.max(...rows.map((row) => (row.lastPlayedAt ? Date.parse(row.lastPlayedAt) : -Infinity))),
+  );
+  return rankPlayers(rows.filter((row) => row.active)).map((row) => toEntry(row, latestPlayedAt));
+}
+
+function toEntry(row: RosterRow & { rank: number | null }, latestPlayedAt: Date): LeaderboardEntry {
+  const { playerId, name, rank, rating, rd, vol, played, wins, draws, losses } = row;
+  const lastPlayedAt = row.lastPlayedAt ? new Date(row.lastPlayedAt) : null;
+  return {
+    playerId,
     name,
-    active,
+    rank,
     rating,
     rd,
     vol,
@@ -30,36 +53,9 @@ export async function getLeaderboard(
     wins,
     draws,
     losses,
-    previousRating,
     lastPlayedAt,
-  } = players;
-  const roster = await database
-    .select({
-      playerId,
-      name,
-      active,
-      rating,
-      rd,
-      vol,
-      played,
-      wins,
-      draws,
-      losses,
-      previousRating,
-      lastPlayedAt,
-    })
-    .from(players)
-    .where(eq(players.competitionId, competitionId))
-    .orderBy(players.nameKey);
-
-  const latestPlayedAt = new Date(
-    Math.max(...roster.map((player) => player.lastPlayedAt?.getTime() ?? -Infinity)),
-  );
-  return rankPlayers(roster.filter((player) => player.active)).map((player) =>
-    Object.assign(player, {
-      provisional: isProvisional(player.rd),
-      lastChange: getLastChange(player),
-      idle: player.lastPlayedAt !== null && isIdle(player.lastPlayedAt, latestPlayedAt),
-    }),
-  );
+    provisional: isProvisional(rd),
+    lastChange: getLastChange(row),
+    idle: lastPlayedAt !== null && isIdle(lastPlayedAt, latestPlayedAt),
+  };
 }
