@@ -46,20 +46,21 @@ export default defineConfig<TestOptions>({
   ],
   ...(shouldStartServers && {
     globalTeardown: "./support/tearDown.ts",
+    // The preview starts first, so that a failed export leaves no database behind.
     webServer: [
-      {
-        command: "npx tsx dev/main.ts",
-        cwd: path.join(repositoryRoot, "apps/api"),
-        env: { DATABASE_URL: databaseUrl, HOST: "127.0.0.1", PORT: String(apiPort) },
-        url: `${apiUrl}/health`,
-        timeout: 180_000,
-      },
       {
         command: `npx expo export --platform web && npx sirv dist --single --host 127.0.0.1 --port ${previewPort}`,
         cwd: path.join(repositoryRoot, "dev/preview"),
         env: { EXPO_PUBLIC_API_URL: apiUrl },
         url: previewUrl,
         timeout: 600_000,
+      },
+      {
+        command: "npx tsx dev/main.ts",
+        cwd: path.join(repositoryRoot, "apps/api"),
+        env: { DATABASE_URL: databaseUrl, HOST: "127.0.0.1", PORT: String(apiPort) },
+        url: `${apiUrl}/health`,
+        timeout: 180_000,
       },
     ],
   }),
