@@ -1,5 +1,6 @@
-import type { InfiniteData } from "@tanstack/react-query";
+import { partialMatchKey, type InfiniteData } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { listCompetitionsQueryKey } from "./generated/@tanstack/react-query.gen";
 
 type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
@@ -28,11 +29,17 @@ function toStoredQuery({ state, ...query }: StoredQuery): StoredQuery {
   };
 }
 
-/** Serializes the most recently updated queries that fit within `maxCacheLength`. */
+/** The list of competitions leads to everything else, so it comes before the latest queries. */
+function getPriority({ queryKey, state }: StoredQuery): number {
+  const isCompetitionList = partialMatchKey(queryKey, listCompetitionsQueryKey());
+  return isCompetitionList ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
+}
+
+/** Serializes, in order of priority, the queries that fit within `maxCacheLength`. */
 export function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .map(toStoredQuery)
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt);
+    .sort((a, b) => getPriority(b) - getPriority(a));
 
   const queries: StoredQuery[] = [];
   let totalLength = 0;

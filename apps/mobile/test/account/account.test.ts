@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { getMe } from "@/api/generated/sdk.gen";
+import { getMe, updateMe } from "@/api/generated/sdk.gen";
 import { fillField, pressButton } from "../support/actions";
 import { createLadder, createUser } from "../support/factories";
 import { setOnline } from "../support/network";
@@ -24,6 +24,15 @@ describe("profile", () => {
     await pressButton(/Edit name and username/);
     await fillField("Display name", "Maya Lin");
     await pressButton("Save");
+
+    expect(await screen.findByText("Maya Lin")).toBeOnTheScreen();
+  });
+
+  it("shows a display name that was changed on another device", async () => {
+    const user = await createUser();
+    await updateMe({ client: user.client, body: { displayName: "Maya Lin" } });
+
+    await renderApp(user, "/account");
 
     expect(await screen.findByText("Maya Lin")).toBeOnTheScreen();
   });

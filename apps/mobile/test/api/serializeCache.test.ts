@@ -1,5 +1,6 @@
 import { dehydrate, hydrate, QueryClient } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
+import { listCompetitionsQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { maxCacheLength, serializeCache } from "@/api/serializeCache";
 
 function createClient(): QueryClient {
@@ -26,6 +27,15 @@ it("drops the oldest query when the cache is too long", () => {
   client.setQueryData(["middle"], data, { updatedAt: 2 });
 
   expect(getKeys(saveAndRestore(client))).toEqual(["newest", "middle"]);
+});
+
+it("keeps the list of competitions before any newer query", () => {
+  const client = createClient();
+  const data = "x".repeat(maxCacheLength * 0.6);
+  client.setQueryData(listCompetitionsQueryKey(), data, { updatedAt: 1 });
+  client.setQueryData(["newer"], data, { updatedAt: 2 });
+
+  expect(getKeys(saveAndRestore(client))).toEqual([{ _id: "listCompetitions" }]);
 });
 
 it("keeps older queries when a newer one is too long on its own", () => {

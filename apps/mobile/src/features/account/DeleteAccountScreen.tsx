@@ -53,7 +53,7 @@ const skeleton = (
     <Consequences />
     <FullBleed>
       <Skeleton>
-        <SkeletonRows rowCount={2} leadingSize={0} />
+        <SkeletonRows rowCount={2} leadingSize={22} />
       </Skeleton>
     </FullBleed>
   </ScrollContent>

@@ -3,6 +3,7 @@ import { configureClient } from "@/api/configureClient";
 import { signOut as revokeSession } from "@/api/generated/sdk.gen";
 import type { Session, User } from "@/api/generated/types.gen";
 import { clearOfflineCache } from "@/api/offlineCache";
+import { queryClient } from "@/api/queryClient";
 import type { Services } from "@/services/types";
 import { readSession, writeSession } from "./sessionStorage";
 
@@ -41,6 +42,8 @@ export function connectSession({ apiUrl, tokenStorage }: Services): () => void {
 }
 
 export function startSession(session: Session): void {
+  // A write that finished after the previous session ended may have cached its response.
+  queryClient.removeQueries();
   useSessionStore.setState({ session, endReason: null });
 }
 
