@@ -1,6 +1,7 @@
 import type { ExpoConfig } from "expo/config";
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const googleWebClientId = process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID;
 const googleIosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
 
 if (process.env.NODE_ENV === "production" && !apiUrl?.startsWith("https://")) {
@@ -64,6 +65,8 @@ const config: ExpoConfig = {
     ],
     ...googlePlugins,
   ],
+  // Metro caches inlined process.env values, so a later build could keep an earlier address.
+  extra: { apiUrl, googleWebClientId, googleIosClientId },
   experiments: { reactCompiler: true, typedRoutes: true },
 };
 

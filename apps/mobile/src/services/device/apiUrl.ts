@@ -1,12 +1,7 @@
-import Constants from "expo-constants";
-
 const developmentApiPort = 3000;
 
-/** Without EXPO_PUBLIC_API_URL, a development build uses the API on the host that runs Metro. */
-export function getApiUrl(): string {
-  if (process.env.EXPO_PUBLIC_API_URL) return process.env.EXPO_PUBLIC_API_URL;
-
-  const metroAddress = Constants.expoConfig?.hostUri;
-  if (!metroAddress) throw new Error("EXPO_PUBLIC_API_URL is unset and hostUri is undefined");
+/** The development API runs beside Metro, whose address a phone on the same network already has. */
+export function getDevelopmentApiUrl(metroAddress: string | undefined): string {
+  if (!metroAddress) throw new Error("EXPO_PUBLIC_API_URL is unset and metroAddress is undefined");
   return `http://${new URL(`http://${metroAddress}`).hostname}:${developmentApiPort}`;
 }

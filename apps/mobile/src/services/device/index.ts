@@ -1,17 +1,25 @@
+import Constants from "expo-constants";
+import { z } from "zod";
 import type { Services } from "../types";
-import { getApiUrl } from "./apiUrl";
+import { getDevelopmentApiUrl } from "./apiUrl";
 import { DateTimePicker } from "./DateTimePicker";
 import { createGoogleSignIn } from "./googleSignIn";
 import { shareFile } from "./shareFile";
 import { tokenStorage } from "./tokenStorage";
 
+const settingsSchema = z
+  .object({ apiUrl: z.string(), googleWebClientId: z.string(), googleIosClientId: z.string() })
+  .partial();
+
+const settings = settingsSchema.parse(Constants.expoConfig?.extra);
+
 export const deviceServices: Services = {
-  apiUrl: getApiUrl(),
+  apiUrl: settings.apiUrl || getDevelopmentApiUrl(Constants.expoConfig?.hostUri),
   tokenStorage,
   DateTimePicker,
   googleSignIn: createGoogleSignIn({
-    webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
-    iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+    webClientId: settings.googleWebClientId,
+    iosClientId: settings.googleIosClientId,
   }),
   shareFile,
 };
