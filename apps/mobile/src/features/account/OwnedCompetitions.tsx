@@ -31,7 +31,7 @@ export function OwnedCompetitions({ competitions }: { competitions: Competition[
               </Text>
             }
             hasChevron
-            onPress={() => router.push(`/competitions/${id}/settings`)}
+            onPress={() => router.push(`/competitions/${id}/settings?transfer=1`)}
           />
         ))}
       </FullBleed>
