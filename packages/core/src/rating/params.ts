@@ -39,7 +39,12 @@ export function getParamNames(system: SystemName): ParamName[] {
 }
 
 export function resolveParams({ system, params }: RatingConfig): RatingParams {
-  return { ...DEFAULT_PARAMS[system], ...params };
+  return { ...DEFAULT_PARAMS[system], ...omitUndefined(params) };
+}
+
+/** Spreading a key whose value is undefined would overwrite its default. */
+function omitUndefined(params: RatingParams): RatingParams {
+  return Object.fromEntries(Object.entries(params).filter(([, value]) => value !== undefined));
 }
 
 export function validateParams(config: RatingConfig): ValidationIssue[] {
