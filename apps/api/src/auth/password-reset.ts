@@ -64,8 +64,13 @@ export async function confirmPasswordReset(
       .where(and(eq(codes.userId, stored.userId), eq(codes.codeHash, stored.codeHash)))
       .returning();
     if (usedCodes.length === 0) throw createInvalidCodeError();
+    // The update comes first: it waits for a sign-in that is storing its session.
+    const updatedUser = await updateUser(transaction, stored.userId, {
+      passwordHash,
+      emailVerified: true,
+    });
     await endAllSessions(transaction, stored.userId);
-    return updateUser(transaction, stored.userId, { passwordHash, emailVerified: true });
+    return updatedUser;
   });
   await context.rateLimiter.resetCount("passwordAttemptsPerEmail", email);
   return startSession(context, user);

@@ -1,6 +1,7 @@
+import { eq } from "drizzle-orm";
 import { createUser, findUserByEmail } from "../accounts/users";
 import type { Context } from "../context";
-import type { UserRow } from "../db/schema";
+import { users, type UserRow } from "../db/schema";
 import { ApiError } from "../errors";
 import { hashSecret, verifySecret } from "./secrets";
 import { startSession, type Session } from "./sessions";
@@ -16,7 +17,13 @@ export async function signUp(
 }
 
 export async function signIn(context: Context, credentials: Credentials): Promise<Session> {
-  return startSession(context, await verifyCredentials(context, credentials));
+  const { id, passwordHash } = await verifyCredentials(context, credentials);
+  // A reset may replace the password during the slow check, and must end this session too.
+  return context.database.transaction(async (transaction) => {
+    const [user] = await transaction.select().from(users).where(eq(users.id, id)).for("share");
+    if (user?.passwordHash !== passwordHash) throw createInvalidCredentialsError();
+    return startSession({ ...context, database: transaction }, user);
+  });
 }
 
 export async function verifyCredentials(
@@ -26,15 +33,17 @@ export async function verifyCredentials(
   await context.rateLimiter.enforceLimit("passwordAttemptsPerEmail", email);
   const user = await findUserByEmail(context.database, email);
   const isPasswordCorrect = await verifySecret(user?.passwordHash, password);
-  if (!user || !isPasswordCorrect) {
-    const message = "The e-mail or password is wrong";
-    throw new ApiError(401, {
-      code: "invalid_credentials",
-      message,
-      detail: "email and password match no account",
-      fieldErrors: { password: message },
-    });
-  }
+  if (!user || !isPasswordCorrect) throw createInvalidCredentialsError();
   await context.rateLimiter.resetCount("passwordAttemptsPerEmail", email);
   return user;
+}
+
+function createInvalidCredentialsError(): ApiError {
+  const message = "The e-mail or password is wrong";
+  return new ApiError(401, {
+    code: "invalid_credentials",
+    message,
+    detail: "email and password match no account",
+    fieldErrors: { password: message },
+  });
 }
