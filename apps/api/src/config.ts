@@ -6,7 +6,11 @@ export const databaseConfigSchema = z.object({
 });
 
 export const serverConfigSchema = databaseConfigSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: "must be an smtp:// or smtps:// URL" }),
+  SMTP_URL: z.url({
+    protocol: /^smtps?$/,
+    hostname: /./,
+    error: "must be an smtp:// or smtps:// URL",
+  }),
   MAIL_FROM: z.string("is required").regex(/\S@\S/, "must contain an e-mail address"),
   HOST: z.string().default("127.0.0.1"),
   PORT: createIntegerSchema(0, 65_535).default(3000),
