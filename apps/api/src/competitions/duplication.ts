@@ -35,7 +35,7 @@ export function duplicateCompetition(
     membership,
     async (transaction, { competition: source, userId }) => {
       const savedCopy = await findCompetition(transaction, id, userId);
-      if (savedCopy) return savedCopy;
+      if (savedCopy && savedCopy.id !== source.id) return savedCopy;
 
       const copy = await insertCompetition(transaction, {
         id,
