@@ -15,6 +15,7 @@ test("new competition", async ({ page, names }) => {
   await page.getByRole("button", { name: "Adjust" }).click();
   await page.getByRole("textbox", { name: "RD growth (c)" }).fill("900");
   await page.getByRole("button", { name: "Create competition" }).click();
+  await page.getByText("Enter a number from 0 to 200").scrollIntoViewIfNeeded();
   await captureScreen(page, "competition-new-invalid");
 
   await page.getByRole("button", { name: "Close" }).click();

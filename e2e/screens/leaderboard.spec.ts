@@ -22,8 +22,12 @@ test("leaderboard", async ({ page, names }) => {
   await page.getByText("Provisional", { exact: true }).last().click();
   await expect(page.getByText("How sure is a rating?")).toBeVisible();
   await captureScreen(page, "leaderboard-rd");
+});
 
-  await page.getByRole("button", { name: "Got it" }).click();
+test("leaderboard, offline with provisional players hidden", async ({ page, names }) => {
+  const owner = await createUser({ displayName: names.user });
+  const { id } = await createSeason(owner, names);
+  await openApp(page, owner, `/competitions/${id}/leaderboard`);
   await page.getByRole("switch", { name: "Hide provisional" }).click();
   await goOffline(page);
   await captureScreen(page, "leaderboard-offline");

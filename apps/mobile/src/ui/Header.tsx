@@ -44,7 +44,7 @@ export function Header({
             </Text>
           )}
           {caption !== undefined && (
-            <Text variant="meta" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+            <Text variant="meta" color="textMuted" numberOfLines={1}>
               {caption}
             </Text>
           )}
@@ -57,7 +57,7 @@ export function Header({
             {largeTitle}
           </Text>
           {subtitle !== undefined && (
-            <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+            <Text variant="meta" color="textMuted">
               {subtitle}
             </Text>
           )}

@@ -43,7 +43,7 @@ export function RatingChangeRow({
         ) : null}
       </View>
       <View style={styles.ratings}>
-        <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+        <Text variant="meta" color="textMuted">
           {formatRating(before)} →
         </Text>
         <Text variant="number">{formatRating(after)}</Text>

@@ -7,8 +7,9 @@ import { OfflineBanner } from "./OfflineBanner";
 
 type ScreenProps = {
   header?: ReactNode;
-  /** Pinned to the bottom, and above the keyboard while that is open. */
   footer?: ReactNode;
+  /** False lets the keyboard cover a footer that has nothing to do with the focused field. */
+  isFooterAboveKeyboard?: boolean;
   /** Extends the panel colour under the status bar, for a screen that starts with a panel. */
   hasPanelTop?: boolean;
   children: ReactNode;
@@ -17,6 +18,7 @@ type ScreenProps = {
 export function Screen({
   header,
   footer,
+  isFooterAboveKeyboard = true,
   hasPanelTop = false,
   children,
 }: ScreenProps): ReactElement {
@@ -35,7 +37,7 @@ export function Screen({
       {header}
       <View style={styles.body}>{children}</View>
       {footer ? (
-        <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <KeyboardStickyView enabled={isFooterAboveKeyboard} offset={{ opened: insets.bottom }}>
           <View style={styles.footer}>{footer}</View>
         </KeyboardStickyView>
       ) : null}

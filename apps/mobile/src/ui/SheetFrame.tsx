@@ -1,16 +1,25 @@
 import {
   BottomSheetBackdrop,
   BottomSheetModal,
+  useBottomSheetTimingConfigs,
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { use, useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
+import {
+  use,
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from "react";
 import { BackHandler, Keyboard, Platform, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, radii, spacing } from "@/theme";
 import { OpenSheetCountContext } from "./SheetProvider";
-import { IsInSheetContext } from "./TextInput";
+import { SheetStateContext } from "./TextInput";
 
 const fullHeightSnapPoints = ["100%"];
 
@@ -35,6 +44,8 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const changeOpenSheetCount = use(OpenSheetCountContext);
   const sheetRef = useRef<BottomSheetModal>(null);
+  const animationConfigs = useBottomSheetTimingConfigs({ duration: 280 });
+  const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => {
     const sheet = sheetRef.current;
@@ -64,6 +75,8 @@ export function SheetFrame({
       ref={sheetRef}
       // onDismiss also fires after an unmount, when onClose would close the next sheet.
       onDismiss={() => sheetRef.current && onClose()}
+      onChange={(index) => setHasOpened(index >= 0)}
+      animationConfigs={animationConfigs}
       stackBehavior="push"
       snapPoints={isFullHeight ? fullHeightSnapPoints : undefined}
       enableDynamicSizing={!isFullHeight}
@@ -78,11 +91,11 @@ export function SheetFrame({
       backgroundComponent={Background}
       handleIndicatorStyle={styles.handleIndicator}
     >
-      <IsInSheetContext value>
+      <SheetStateContext value={hasOpened ? "open" : "opening"}>
         <View role="dialog" onAccessibilityEscape={onClose} style={styles.content}>
           {children}
         </View>
-      </IsInSheetContext>
+      </SheetStateContext>
     </BottomSheetModal>
   );
 }

@@ -8,14 +8,16 @@ export type TextProps = NativeTextProps & {
   align?: "left" | "center" | "right";
 };
 
-// Display sizes are already large, so they scale less than sentences, as the system's do.
+// Sentences scale to 200%. Headings and the figures in columns scale less, so that rows still fit.
 const maxFontScales: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.5,
+  name: 1.7,
   numberHero: 1.2,
   numberLarge: 1.3,
   number: 1.5,
   delta: 1.5,
+  meta: 1.5,
   label: 1.6,
   button: 1.5,
 };

@@ -1,28 +1,38 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
-import { createContext, use, type ReactElement, type RefObject } from "react";
+import { createContext, use, useEffect, useRef, type ReactElement, type RefObject } from "react";
 import {
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
 import { createThemedStyles, fonts, useActiveColorScheme, useColors } from "@/theme";
 
-export const IsInSheetContext = createContext(false);
+/** Null outside a sheet. */
+export const SheetStateContext = createContext<"opening" | "open" | null>(null);
 
 export type TextInputProps = NativeTextInputProps & { ref?: RefObject<NativeTextInput | null> };
 
 /** An unframed input in the app's type and colours. In a sheet, it lifts the sheet on focus. */
-export function TextInput({ ref, style, ...props }: TextInputProps): ReactElement {
+export function TextInput({ ref, autoFocus, style, ...props }: TextInputProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const colorScheme = useActiveColorScheme();
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : NativeTextInput;
+  const sheetState = use(SheetStateContext);
+  const inputRef = useRef<NativeTextInput>(null);
+  const Input = sheetState === null ? NativeTextInput : BottomSheetTextInput;
+
+  // A sheet positions itself against the keyboard only once it has finished opening.
+  useEffect(() => {
+    if (autoFocus && sheetState === "open") inputRef.current?.focus();
+  }, [autoFocus, sheetState]);
 
   return (
     <Input
       // The two inputs declare incompatible ref objects, but both accept this callback.
       ref={(input: NativeTextInput | null | undefined) => {
-        if (ref) ref.current = input ?? null;
+        inputRef.current = input ?? null;
+        if (ref) ref.current = inputRef.current;
       }}
+      autoFocus={autoFocus && sheetState === null}
       placeholderTextColor={colors.textMuted}
       selectionColor={colors.accent}
       keyboardAppearance={colorScheme}

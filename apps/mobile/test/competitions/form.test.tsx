@@ -100,6 +100,16 @@ describe("New competition", () => {
     expect(await screen.findByText("Enter a number from 1 to 400")).toBeOnTheScreen();
   });
 
+  it("names the invalid fields above the button", async () => {
+    await renderApp(await createUser(), "/competitions/new");
+    await pressButton("Adjust");
+    await fillField("K-factor", "0");
+
+    await pressButton("Create competition");
+
+    expect(await screen.findByText("Check Name and K-factor.")).toBeOnTheScreen();
+  });
+
   it("shows progress in the button while saving", async () => {
     await startCompetition();
     await setFault({ kind: "delay", method: "POST", delayMs: 2000 });

@@ -96,6 +96,20 @@ describe("Leaderboard", () => {
     expect(await screen.findByText(example)).toBeOnTheScreen();
   });
 
+  it("pins the user's own row while it is below the viewport", async () => {
+    const { owner, competition, ada, ben } = await createLadder();
+    await submitWin(owner, competition, ada.id, competition.playerId);
+    await submitWin(owner, competition, ada.id, ben.id);
+    await submitWin(owner, competition, ben.id, competition.playerId);
+    await openLeaderboard(owner, competition);
+
+    fireEvent(await screen.findByText("Ben"), "viewableItemsChanged", {
+      viewableItems: [{ index: 0 }],
+    });
+
+    expect(screen.getAllByText("You", { includeHiddenElements: true })).toHaveLength(2);
+  });
+
   it("says what to do before the first result", async () => {
     const { owner, competition } = await createLadder();
 

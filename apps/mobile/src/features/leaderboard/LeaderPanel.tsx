@@ -53,7 +53,7 @@ export function LeaderPanel({ entry, isOwn, onOpen, onExplainRd }: EntryProps): 
           </Text>
           {entry.rd !== null && (
             <RdTarget onPress={() => onExplainRd(entry)}>
-              <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+              <Text variant="meta" color="textMuted">
                 {formatRd(entry.rd)}
               </Text>
             </RdTarget>

@@ -18,6 +18,7 @@ import { FirstSteps } from "./FirstSteps";
 import { LeaderboardRow, type EntryProps } from "./LeaderboardRow";
 import { LeaderPanel } from "./LeaderPanel";
 import { RdSheet } from "./RdSheet";
+import { usePinnedRow } from "./usePinnedRow";
 
 const rowTransition = LinearTransition.duration(350);
 
@@ -44,6 +45,7 @@ export function Leaderboard({
   const canHideProvisional = isGlicko && hasRanks;
   const isFiltered = canHideProvisional && hidesProvisional;
   const { leader, rows } = arrangeLeaderboard(entries, isFiltered);
+  const { pinnedEntry, listProps } = usePinnedRow(rows, competition.playerId);
   const exampleEntry =
     entries.find(({ playerId }) => playerId === competition.playerId) ?? entries[0];
 
@@ -64,6 +66,7 @@ export function Leaderboard({
         renderItem={({ item }) => <LeaderboardRow {...getEntryProps(item)} />}
         itemLayoutAnimation={rowTransition}
         windowSize={7}
+        {...listProps}
         refreshControl={refreshControl}
         ListHeaderComponent={
           <View style={styles.header}>
@@ -115,6 +118,12 @@ export function Leaderboard({
           </View>
         }
       />
+      {pinnedEntry && (
+        // Keeps the user's own row in view until the list is scrolled to it.
+        <View aria-hidden style={styles.pinnedRow}>
+          <LeaderboardRow {...getEntryProps(pinnedEntry)} />
+        </View>
+      )}
       {explainedEntry && (
         <RdSheet player={explainedEntry} onClose={() => setExplainedEntry(null)} />
       )}
@@ -138,6 +147,14 @@ const useStyles = createThemedStyles((colors) => ({
     alignContent: "center",
     alignItems: "center",
     justifyContent: "space-between",
+  },
+  pinnedRow: {
+    position: "absolute",
+    bottom: -1,
+    width: "100%",
+    borderTopWidth: 1,
+    borderTopColor: colors.accent,
+    backgroundColor: colors.background,
   },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.lg },
 }));

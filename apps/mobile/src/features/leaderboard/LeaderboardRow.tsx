@@ -44,7 +44,7 @@ export function LeaderboardRow({ entry, isOwn, onOpen, onExplainRd }: EntryProps
       </Text>
       <View style={styles.player}>
         <View style={styles.line}>
-          <Text variant="name" numberOfLines={2} style={styles.name}>
+          <Text variant="name" numberOfLines={3} style={styles.name}>
             {entry.name}
           </Text>
           {isOwn && <Chip label="You" tone="accent" />}
@@ -73,7 +73,7 @@ export function LeaderboardRow({ entry, isOwn, onOpen, onExplainRd }: EntryProps
         </Text>
         {rd !== null && (
           <RdTarget onPress={() => onExplainRd(entry)}>
-            <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+            <Text variant="meta" color="textMuted">
               {formatRd(rd)}
             </Text>
           </RdTarget>
@@ -89,13 +89,13 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    paddingVertical: 10,
+    paddingVertical: 9,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
   ownRow: { backgroundColor: colors.accentBackground },
   rank: { minWidth: 26, fontSize: 14 },
-  player: { flex: 1 },
+  player: { flex: 1, gap: 2 },
   line: {
     flexDirection: "row",
     flexWrap: "wrap",

@@ -61,6 +61,7 @@ function LoadedTabs({ competition }: { competition: Competition }): ReactElement
         />
       }
       footer={renderFooter(competition)}
+      isFooterAboveKeyboard={false}
     >
       <TopTabs
         backBehavior="none"

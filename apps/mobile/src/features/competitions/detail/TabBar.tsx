@@ -5,6 +5,7 @@ import { createThemedStyles, sizes, spacing } from "@/theme";
 import { Badge } from "@/ui/Badge";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 
 export type Tab = { name: string; label: string; badgeCount?: number };
 
@@ -12,6 +13,7 @@ type TabBarProps = { tabs: Tab[]; activeIndex: number; onSelect: (name: string) 
 
 export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const [layoutsByIndex, setLayoutsByIndex] = useState<Record<number, LayoutRectangle>>({});
   const activeLayout = layoutsByIndex[activeIndex];
 
@@ -34,7 +36,7 @@ export function TabBar({ tabs, activeIndex, onSelect }: TabBarProps): ReactEleme
             color={index === activeIndex ? "text" : "textMuted"}
             numberOfLines={1}
             maxFontSizeMultiplier={1.15}
-            style={styles.label}
+            style={[styles.label, isNarrow && styles.narrowLabel]}
           >
             {label}
           </Text>
@@ -72,5 +74,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.xs,
   },
   label: { flexShrink: 1, fontSize: 12 },
+  narrowLabel: { letterSpacing: 0.5 },
   indicator: { position: "absolute", bottom: -1, height: 2, backgroundColor: colors.accent },
 }));

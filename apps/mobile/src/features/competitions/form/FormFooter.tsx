@@ -1,9 +1,11 @@
 import type { FormikValues } from "formik";
 import type { ReactElement } from "react";
 import type { ApiForm } from "@/api/useApiForm";
+import { formatList } from "@/format/text";
 import { Button } from "@/ui/Button";
 import { Notice } from "@/ui/Notice";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
+import { listInvalidFields } from "./listInvalidFields";
 
 type FormFooterProps<Values extends FormikValues> = { label: string; apiForm: ApiForm<Values> };
 
@@ -16,7 +18,7 @@ export function FormFooter<Values extends FormikValues>({
     <>
       <SubmitErrorNotice error={submitError} onRetry={submit} />
       {form.submitCount > 0 && !form.isValid && (
-        <Notice tone="error" message="Check the fields marked above." />
+        <Notice tone="error" message={`Check ${formatList(listInvalidFields(form.errors))}.`} />
       )}
       <Button label={label} isLoading={form.isSubmitting} requiresConnection onPress={submit} />
     </>

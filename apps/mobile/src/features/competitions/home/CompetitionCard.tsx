@@ -49,7 +49,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
         style={styles.summary}
       >
         <View style={styles.titleRow}>
-          <Text variant={getHeadingVariant(name, "heading")} numberOfLines={3} style={styles.fill}>
+          <Text variant={getHeadingVariant(name, "heading")} style={styles.fill}>
             {name}
           </Text>
           <View style={styles.role}>
