@@ -55,7 +55,7 @@ const darkColors: Colors = {
   switchThumb: "#F1EEE5",
 };
 
-export const colorsByScheme = { light: lightColors, dark: darkColors };
+const colorsByScheme = { light: lightColors, dark: darkColors };
 
 export const fontAssets = {
   Marcellus_400Regular,

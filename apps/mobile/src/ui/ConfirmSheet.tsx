@@ -12,7 +12,6 @@ type ConfirmSheetProps = {
   onClose: () => void;
   isDestructive?: boolean;
   isLoading?: boolean;
-  isConfirmDisabled?: boolean;
   requiresConnection?: boolean;
   /** Why the last attempt failed. */
   error?: string;
@@ -28,7 +27,6 @@ export function ConfirmSheet({
   onClose,
   isDestructive = false,
   isLoading = false,
-  isConfirmDisabled = false,
   requiresConnection = true,
   error,
   children,
@@ -45,7 +43,6 @@ export function ConfirmSheet({
             label={confirmLabel}
             variant={isDestructive ? "danger" : "primary"}
             isLoading={isLoading}
-            isDisabled={isConfirmDisabled}
             requiresConnection={requiresConnection}
             onPress={onConfirm}
           />

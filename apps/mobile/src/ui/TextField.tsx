@@ -1,7 +1,7 @@
 import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import { useState, type ReactElement } from "react";
-import { View, type StyleProp, type ViewStyle } from "react-native";
+import { View } from "react-native";
 import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 import { FieldError } from "./FieldError";
 import { IconButton } from "./IconButton";
@@ -17,7 +17,6 @@ export type TextFieldProps = TextInputProps & {
   hasCounter?: boolean;
   /** Masks the text and adds a button that reveals it. */
   isPassword?: boolean;
-  containerStyle?: StyleProp<ViewStyle>;
 };
 
 export function TextField({
@@ -26,7 +25,6 @@ export function TextField({
   error,
   hasCounter = false,
   isPassword = false,
-  containerStyle,
   style,
   onFocus,
   onBlur,
@@ -37,7 +35,7 @@ export function TextField({
   const [isRevealed, setIsRevealed] = useState(false);
 
   return (
-    <View style={[styles.field, containerStyle]}>
+    <View style={styles.field}>
       <View aria-hidden style={styles.labelRow}>
         <Text variant="label" color="textMuted" style={styles.label}>
           {label}
