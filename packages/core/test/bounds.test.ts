@@ -16,8 +16,8 @@ describe.each(["glicko1", "glicko2"] as const)("%s", (name) => {
     expect(winner!.rating).toBe(2200);
   });
 
-  it("stays finite when the expected score would round to 1", () => {
-    const states = rateWin(system, createState(system, 1e6, 30), createState(system, 0, 30));
+  it("stays finite after an upset whose expected score would round to 0", () => {
+    const states = rateWin(system, createState(system, 0, 30), createState(system, 1e6, 30));
 
     expect(
       states.flatMap(({ rating, rd, vol }) => [rating, rd, vol ?? 0]).every(Number.isFinite),
@@ -55,6 +55,12 @@ describe("Glicko-2", () => {
 
     expect(winner.rating).toBeCloseTo(1505.7803, 3);
     expect(loser.rating).toBeCloseTo(7994.2197, 3);
+  });
+
+  it("raises the volatility of a 10000/30 player who loses to 0/30", () => {
+    const [, loser] = rateWin(system, createState(system, 0, 30), createState(system, 10_000, 30));
+
+    expect(loser.vol).toBeGreaterThan(0.06);
   });
 
   it("caps the RD of a new player who loses to 3000/30", () => {

@@ -54,9 +54,11 @@ export async function createRouteFixture(): Promise<RouteFixture> {
     owner.inviteUser(invitee.email),
   ]);
   const [match, pendingMatch] = await Promise.all([
-    owner.submitWin(member.playerId, unlinkedPlayer.id),
+    member.submitWin(member.playerId, unlinkedPlayer.id),
     member.submitWin(member.playerId, unlinkedPlayer.id),
   ]);
+  // The member entered this match too, so only the role can keep them from changing it.
+  await owner.approveMatch(match.id);
   return {
     clients: {
       anonymous,
