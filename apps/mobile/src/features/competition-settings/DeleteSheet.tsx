@@ -1,16 +1,12 @@
 import { getNameKey } from "@laurel/core";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { deleteCompetition } from "@/api/generated/sdk.gen";
 import type { Competition } from "@/api/generated/types.gen";
 import { useApiForm } from "@/api/useApiForm";
 import { useExitCompetition } from "@/features/competitions/useExitCompetition";
-import { formatCount } from "@/format/numbers";
-import { spacing } from "@/theme";
 import { bindTextField } from "@/ui/bindTextField";
-import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/Sheet";
+import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
@@ -18,16 +14,14 @@ import { TextField } from "@/ui/TextField";
 type DeleteSheetProps = { competition: Competition; onClose: () => void };
 
 export function DeleteSheet({ competition, onClose }: DeleteSheetProps): ReactElement {
-  const players = formatCount(competition.playerCount, "player");
-  const matches = formatCount(competition.matchCount, "match", "matches");
   return (
-    <Sheet
+    <FormSheet
       title="Delete this competition?"
-      message={`Its ${players} and ${matches} are deleted for everyone. This can’t be undone.`}
+      message="Its players, matches and ratings are deleted for everyone. This can’t be undone."
       onClose={onClose}
     >
       <DeleteForm competition={competition} onClose={onClose} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -57,21 +51,17 @@ function DeleteForm({ competition, onClose }: DeleteSheetProps): ReactElement {
         {...bindTextField(form, "name")}
       />
       <SubmitErrorNotice error={submitError} onRetry={submit} />
-      <View style={styles.buttons}>
-        <Button
-          label="Delete for everyone"
-          variant="danger"
-          isDisabled={!isCompetitionName(form.values.name)}
-          isLoading={form.isSubmitting}
-          requiresConnection
-          onPress={submit}
-        />
-        <Button label="Keep it" variant="text" isDisabled={form.isSubmitting} onPress={onClose} />
-      </View>
+      <FormSheetButtons
+        form={form}
+        submitButton={{
+          label: "Delete",
+          variant: "danger",
+          isDisabled: !isCompetitionName(form.values.name),
+          onPress: submit,
+        }}
+        cancelLabel="Keep it"
+        onCancel={onClose}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { gap: spacing.sm },
-});

@@ -1,4 +1,4 @@
-import { router } from "expo-router";
+import { router, useLocalSearchParams } from "expo-router";
 import Copy from "lucide-react-native/icons/copy";
 import Crown from "lucide-react-native/icons/crown";
 import Pencil from "lucide-react-native/icons/pencil";
@@ -15,7 +15,10 @@ import { ExportRow } from "./ExportRow";
 import { TransferFlow } from "./TransferFlow";
 
 export function SettingsList({ competition }: { competition: Competition }): ReactElement {
-  const [openSheet, setOpenSheet] = useState<"transfer" | "delete" | null>(null);
+  const { transfer } = useLocalSearchParams<{ transfer?: string }>();
+  const [openSheet, setOpenSheet] = useState<"transfer" | "delete" | null>(
+    transfer ? "transfer" : null,
+  );
   const closeSheet = () => setOpenSheet(null);
   const isOwner = competition.role === "owner";
 
@@ -29,7 +32,7 @@ export function SettingsList({ competition }: { competition: Competition }): Rea
             subtitle={
               competition.archived
                 ? "Archived. Restore it to edit it."
-                : "Name, ratings and who enters results."
+                : "Name, ratings and reporting."
             }
             hasChevron
             isDisabled={competition.archived}
@@ -38,7 +41,7 @@ export function SettingsList({ competition }: { competition: Competition }): Rea
           <ListRow
             icon={Copy}
             title="Duplicate"
-            subtitle="A new season, or another rating system."
+            subtitle="For a new season or system."
             hasChevron
             onPress={() => router.push(`/competitions/${competition.id}/duplicate`)}
           />
@@ -64,7 +67,7 @@ export function SettingsList({ competition }: { competition: Competition }): Rea
               <ListRow
                 icon={Crown}
                 title="Transfer ownership"
-                subtitle="You stay on as an admin, or can leave."
+                subtitle="You stay on as an admin."
                 requiresConnection
                 onPress={() => setOpenSheet("transfer")}
               />

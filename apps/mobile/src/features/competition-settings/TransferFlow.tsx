@@ -36,7 +36,7 @@ export function TransferFlow({ competition, onClose }: TransferFlowProps): React
 
   function openPlayers(): void {
     onClose();
-    router.navigate(`/competitions/${competition.id}/players`);
+    router.dismissTo(`/competitions/${competition.id}/players`);
   }
 
   if (successor) {

@@ -37,23 +37,21 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
         </Text>
       )}
       <View accessible style={styles.player}>
-        <Avatar name={playerName} />
+        <Avatar name={playerName} size={44} />
         <View style={styles.playerText}>
           <Text variant="label" color="textMuted">
-            {player ? "You join as" : "You join as a new player"}
+            You join as
           </Text>
           <Text variant="name">{playerName}</Text>
+          <Text variant="meta" color="textMuted">
+            {player
+              ? joinDetails(
+                  `Rating ${formatRating(player.rating)}`,
+                  formatCount(player.played, "game"),
+                )
+              : "A new player"}
+          </Text>
         </View>
-        {player && (
-          <View>
-            <Text variant="number" align="right">
-              {formatRating(player.rating)}
-            </Text>
-            <Text variant="meta" color="textMuted" align="right" maxFontSizeMultiplier={1.5}>
-              {formatCount(player.played, "game")}
-            </Text>
-          </View>
-        )}
       </View>
     </>
   );

@@ -32,8 +32,7 @@ export function useAnswerInvitation(
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: (answer: Answer) =>
       requestsByAnswer[answer]({ path: { invitationId: invitation.id } }),
-    // The answer may have been saved even if its response was lost.
-    onSettled: () => void invalidateCompetition(queryClient, invitation.competitionId),
+    onSuccess: () => void invalidateCompetition(queryClient, invitation.competitionId),
   });
 
   function sendAnswer(answer: Answer): void {

@@ -8,14 +8,14 @@ import { getDateTicks } from "./chartTexts";
 
 const labelFontSize = 11;
 const maxDottedPointCount = 16;
-const minDensePointCount = 100;
 
 type ChartPlotProps = { points: RatingPoint[]; plot: PlotArea; geometry: ChartGeometry };
 
 /** The part of the chart that scrubbing leaves unchanged: axes, band and line. */
 export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElement {
   const colors = useColors();
-  const { scaleX, scaleY, gridRatings, linePath, bandPath } = geometry;
+  const { scaleX, scaleY, gridRatings, linePath, trendPath, bandPath } = geometry;
+  const lineProps = { fill: "none", stroke: colors.accentText, strokeLinejoin: "round" } as const;
   const labelProps = { fontFamily: fonts.mono, fontSize: labelFontSize, fill: colors.textMuted };
 
   function getTextAnchor(index: number): "start" | "middle" | "end" {
@@ -51,14 +51,10 @@ export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElem
         </SvgText>
       ))}
       {bandPath !== null && <Path d={bandPath} fill={colors.accent} fillOpacity={0.16} />}
-      <Path
-        d={linePath}
-        fill="none"
-        stroke={colors.accentText}
-        strokeWidth={points.length < minDensePointCount ? 2 : 1.25}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
+      {trendPath !== null && (
+        <Path {...lineProps} d={linePath} strokeWidth={1} strokeOpacity={0.3} />
+      )}
+      <Path {...lineProps} d={trendPath ?? linePath} strokeWidth={2} />
       {points.length <= maxDottedPointCount &&
         points.map(({ rating }, index) => (
           <Circle

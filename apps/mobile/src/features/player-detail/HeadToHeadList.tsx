@@ -34,9 +34,11 @@ export function HeadToHeadList({ competitionId, opponents }: HeadToHeadListProps
             }
             style={styles.row}
           >
-            <Text variant="name" numberOfLines={2} style={styles.name}>
-              {opponent.name}
-            </Text>
+            <View style={styles.name}>
+              <Text variant="name" numberOfLines={2}>
+                {opponent.name}
+              </Text>
+            </View>
             <RecordBar record={opponent} />
             <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
               {/* In a monospace font, equal lengths keep the bars aligned. */}
@@ -78,7 +80,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: spacing.xs,
   },
   name: { flex: 1 },
-  bar: { width: "32%", height: 6, flexDirection: "row", gap: 2 },
+  bar: { width: "30%", height: 6, flexDirection: "row", gap: 2 },
   segment: { minWidth: 2, borderRadius: 1 },
   wins: { backgroundColor: colors.positive },
   draws: { backgroundColor: colors.border },

@@ -42,7 +42,7 @@ export function PlayerDetailBody({ competition }: { competition: Competition }):
         <EmptyState
           icon={ChartLine}
           title="No rated matches yet"
-          message={`Everyone starts at ${formatRating(player.rating)}. The chart begins with the first confirmed result.`}
+          message={`Everyone starts at ${formatRating(player.rating)}. Play a match and the chart begins.`}
         />
       ) : (
         <>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PlayerDetail } from "@/api/generated/types.gen";
 import { describeRecord, formatCount, formatRating, formatRecord } from "@/format/numbers";
 import { joinLabelParts } from "@/format/text";
@@ -8,8 +8,23 @@ import { Card } from "@/ui/Card";
 import { Text } from "@/ui/Text";
 import { describeStreak, formatStreak } from "./playerTexts";
 
+// In text-scaled points: peak and streak with all padding, and one character of a value.
+const reservedWidth = 210;
+const characterWidth = 10.5;
+
 export function PlayerStats({ player }: { player: PlayerDetail }): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
   const { played, peak, streak } = player;
+  const record = formatRecord(player);
+  const games = played.toLocaleString("en-US");
+  const fitsOneRow = reservedWidth + (games + record).length * characterWidth <= width / fontScale;
+  const stats = [
+    { label: played === 1 ? "Game" : "Games", value: games },
+    { label: "W–D–L", value: record },
+    { label: "Peak", value: peak === null ? "–" : formatRating(peak) },
+    { label: "Streak", value: streak ? formatStreak(streak) : "–" },
+  ];
+
   return (
     <Card
       accessibilityLabel={joinLabelParts(
@@ -20,31 +35,21 @@ export function PlayerStats({ player }: { player: PlayerDetail }): ReactElement 
       )}
       style={styles.card}
     >
-      <View style={styles.pair}>
-        <Stat label={played === 1 ? "Game" : "Games"} value={played.toLocaleString("en-US")} />
-        <Stat label="W–D–L" value={formatRecord(player)} />
-      </View>
-      <View style={styles.pair}>
-        {peak !== null && <Stat label="Peak" value={formatRating(peak)} />}
-        {streak && <Stat label="Streak" value={formatStreak(streak)} />}
-      </View>
+      {stats.map(({ label, value }, index) => (
+        <View key={label} style={fitsOneRow ? styles.rowCell : gridColumnStyles[index % 2]}>
+          <Text variant="number" align="center">
+            {value}
+          </Text>
+          <Text variant="label" color="textMuted" align="center">
+            {label}
+          </Text>
+        </View>
+      ))}
     </Card>
   );
 }
 
-function Stat({ label, value }: { label: string; value: string }): ReactElement {
-  return (
-    <View style={styles.stat}>
-      <Text variant="number">{value}</Text>
-      <Text variant="label" color="textMuted">
-        {label}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  // Long records and large text wrap as two rows of two.
   card: {
     flexDirection: "row",
     flexWrap: "wrap",
@@ -52,6 +57,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
   },
-  pair: { flexGrow: 1, flexDirection: "row" },
-  stat: { flexGrow: 1, alignItems: "center", paddingHorizontal: 6 },
+  rowCell: { flexGrow: 1 },
+  narrowColumn: { width: "40%" },
+  wideColumn: { width: "60%" },
 });
+
+const gridColumnStyles = [styles.narrowColumn, styles.wideColumn];

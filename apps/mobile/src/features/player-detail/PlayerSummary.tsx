@@ -1,23 +1,29 @@
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import type { PlayerDetail } from "@/api/generated/types.gen";
 import { RdSheet } from "@/features/leaderboard/RdSheet";
 import { describeChange, formatRating, formatRd } from "@/format/numbers";
 import { joinDetails, joinLabelParts } from "@/format/text";
 import { sizes, spacing } from "@/theme";
 import { Chip } from "@/ui/Chip";
+import { getHeadingVariant } from "@/ui/getHeadingVariant";
 import { Pressable } from "@/ui/Pressable";
 import { RatingDelta } from "@/ui/RatingDelta";
 import { Text } from "@/ui/Text";
 import { formatStanding } from "./playerTexts";
 
-const maxTitleLength = 20;
+// In text-scaled points: the rating and the gutters, and one character of a title.
+const reservedWidth = 150;
+const titleCharacterWidth = 14;
 
 type PlayerSummaryProps = { player: PlayerDetail; isOwn: boolean };
 
 export function PlayerSummary({ player, isOwn }: PlayerSummaryProps): ReactElement {
   const [isExplainingRd, setIsExplainingRd] = useState(false);
   const { name, rating, rd, lastChange, provisional } = player;
+  const { width, fontScale } = useWindowDimensions();
+  const isStacked = name.length * titleCharacterWidth > width / fontScale - reservedWidth;
+  const ratingStyle = isStacked ? styles.ratingRow : styles.ratingColumn;
   const ratingLabel = joinLabelParts(
     `Rating ${formatRating(rating)}`,
     lastChange !== null && describeChange(lastChange),
@@ -43,17 +49,17 @@ export function PlayerSummary({ player, isOwn }: PlayerSummaryProps): ReactEleme
   );
 
   return (
-    <View style={styles.summary}>
-      <View style={styles.identity}>
+    <View style={isStacked ? styles.stacked : styles.sideBySide}>
+      <View style={[styles.identity, !isStacked && styles.flexible]}>
         <Text variant="label" color="accentText">
           {joinDetails(formatStanding(player), isOwn && "you")}
         </Text>
-        <Text role="heading" variant={name.length > maxTitleLength ? "heading" : "title"}>
+        <Text role="heading" variant={getHeadingVariant(name, "title")}>
           {name}
         </Text>
       </View>
       {rd === null ? (
-        <View accessible aria-label={ratingLabel} style={styles.ratingBlock}>
+        <View accessible aria-label={ratingLabel} style={ratingStyle}>
           {ratingBlock}
         </View>
       ) : (
@@ -61,7 +67,7 @@ export function PlayerSummary({ player, isOwn }: PlayerSummaryProps): ReactEleme
           aria-label={ratingLabel}
           accessibilityHint="Explains RD"
           onPress={() => setIsExplainingRd(true)}
-          style={styles.ratingBlock}
+          style={ratingStyle}
         >
           {ratingBlock}
         </Pressable>
@@ -72,9 +78,19 @@ export function PlayerSummary({ player, isOwn }: PlayerSummaryProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
-  identity: { flex: 1, paddingTop: spacing.xs },
-  ratingBlock: { minHeight: sizes.touchTarget, alignItems: "flex-end", gap: 2 },
+  stacked: { gap: spacing.xs },
+  sideBySide: { flexDirection: "row", alignItems: "flex-start", gap: spacing.md },
+  identity: { paddingTop: spacing.xs },
+  flexible: { flex: 1 },
+  ratingRow: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
+  },
+  ratingColumn: { minHeight: sizes.touchTarget, alignItems: "flex-end", gap: 2 },
   rating: { fontSize: 34, lineHeight: 36 },
   details: { flexDirection: "row", alignItems: "baseline" },
 });

@@ -5,9 +5,9 @@ import Svg, { Circle, Line } from "react-native-svg";
 import type { RatingPoint } from "@/api/generated/types.gen";
 import { spacing, useColors } from "@/theme";
 import { playSelectionHaptic } from "@/ui/haptics";
-import { findNearestIndex, getChartGeometry } from "./chartGeometry";
+import { findNearestIndex, findPeakIndex, getChartGeometry } from "./chartGeometry";
 import { ChartPlot } from "./ChartPlot";
-import { describeHistory, formatPoint } from "./chartTexts";
+import { describeHistory, formatPeak, formatPoint } from "./chartTexts";
 import { ChartTooltip } from "./ChartTooltip";
 
 const svgHeight = 176;
@@ -22,8 +22,8 @@ export function RatingChart({ points }: { points: RatingPoint[] }): ReactElement
   const plot = { left: 40, right: width - markerRadius - 1, top: 12, bottom: svgHeight - 26 };
   const geometry = getChartGeometry(points, plot);
 
-  const [touchedIndex, setTouchedIndex] = useState(Infinity);
-  const selectedIndex = Math.min(touchedIndex, points.length - 1);
+  const [touchedIndex, setTouchedIndex] = useState<number | null>(null);
+  const selectedIndex = Math.min(touchedIndex ?? findPeakIndex(points), points.length - 1);
   const selectedPoint = points[selectedIndex];
   const selectedX = geometry.scaleX(selectedIndex);
 
@@ -46,7 +46,11 @@ export function RatingChart({ points }: { points: RatingPoint[] }): ReactElement
       <View accessible role="img" aria-label={describeHistory(points)} collapsable={false}>
         {selectedPoint && (
           <ChartTooltip
-            text={formatPoint(selectedPoint, selectedIndex)}
+            text={
+              touchedIndex === null
+                ? formatPeak(selectedPoint)
+                : formatPoint(selectedPoint, selectedIndex)
+            }
             position={selectedX / width}
           />
         )}

@@ -5,6 +5,8 @@ import type { RatingPoint } from "@/api/generated/types.gen";
 // Keeps a run of draws from filling the chart with noise, and the gridlines on whole numbers.
 const minRatingSpan = 40;
 const gridlineCount = 4;
+const minDensePointCount = 150;
+const trendRadius = 4;
 
 export type PlotArea = { left: number; right: number; top: number; bottom: number };
 
@@ -15,6 +17,8 @@ export type ChartGeometry = {
   scaleY: ScaleLinear<number, number>;
   gridRatings: number[];
   linePath: string;
+  /** A moving average, for a line too dense to follow. Null otherwise. */
+  trendPath: string | null;
   /** Null without RDs. */
   bandPath: string | null;
 };
@@ -27,6 +31,14 @@ function getRatingDomain(points: RatingPoint[]): [number, number] {
   const lowestRd = Math.min(...points.map(({ rd }) => rd ?? 0));
   const padding = Math.max(lowestRd, (minRatingSpan - (highest - lowest)) / 2);
   return [lowest - padding, highest + padding];
+}
+
+function getMovingAverage(points: RatingPoint[]): RatingPoint[] {
+  return points.map((point, index) => {
+    const neighbours = points.slice(Math.max(0, index - trendRadius), index + trendRadius + 1);
+    const ratingSum = neighbours.reduce((sum, { rating }) => sum + rating, 0);
+    return { ...point, rating: ratingSum / neighbours.length };
+  });
 }
 
 /**
@@ -46,13 +58,24 @@ export function getChartGeometry(points: RatingPoint[], plot: PlotArea): ChartGe
     .y0(({ rating, rd }) => scaleY(rating - (rd ?? 0)))
     .y1(({ rating, rd }) => scaleY(rating + (rd ?? 0)));
 
+  // A reduced history alternates between highs and lows, and a second pass removes that ripple.
+  const trend =
+    points.length < minDensePointCount ? null : getMovingAverage(getMovingAverage(points));
+
   return {
     scaleX,
     scaleY,
     gridRatings: scaleY.ticks(gridlineCount),
     linePath: drawLine(points) ?? "",
-    bandPath: drawBand(points),
+    trendPath: trend && drawLine(trend),
+    bandPath: drawBand(trend ?? points),
   };
+}
+
+/** The index of the highest rating after a match. The point at index 0 precedes every match. */
+export function findPeakIndex(points: RatingPoint[]): number {
+  const ratings = points.map(({ rating }) => rating);
+  return ratings.lastIndexOf(Math.max(...ratings.slice(1)));
 }
 
 export function findNearestIndex({ scaleX }: ChartGeometry, x: number): number {

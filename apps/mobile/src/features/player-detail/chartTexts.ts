@@ -1,49 +1,50 @@
 import { differenceInCalendarDays } from "date-fns/differenceInCalendarDays";
 import { format } from "date-fns/format";
 import type { RatingPoint } from "@/api/generated/types.gen";
-import { formatShortDate, formatTime } from "@/format/dates";
+import { formatShortDate } from "@/format/dates";
 import { formatRating, formatRd } from "@/format/numbers";
 import { joinDetails } from "@/format/text";
 
-const maxTickCount = 4;
+// Beyond this, a day and month alone could be mistaken for another year's.
+const maxDayCountWithoutYear = 300;
 
 export type DateTick = { index: number; label: string };
 
-/** Chooses the coarsest unit that still tells the two ends apart. */
-function getTickFormatter(
-  firstPlayedAt: string,
-  lastPlayedAt: string,
-): (instant: string) => string {
-  const dayCount = differenceInCalendarDays(lastPlayedAt, firstPlayedAt);
-  if (dayCount === 0) return formatTime;
-  return (instant) => format(instant, dayCount < 300 ? "d MMM" : "MMM yyyy");
+/** Longer labels get fewer ticks, so that they never touch on a narrow screen. */
+function getTickStyle(dayCount: number): { pattern: string; tickCount: number } {
+  if (dayCount === 0) return { pattern: "HH:mm", tickCount: 4 };
+  if (dayCount <= maxDayCountWithoutYear) return { pattern: "d MMM", tickCount: 4 };
+  return { pattern: "MMM yyyy", tickCount: 3 };
 }
 
-/** Labels up to four evenly spaced points with their local date, and no two in a row alike. */
+/** Labels a few evenly spaced points with their local date or time, and no two in a row alike. */
 export function getDateTicks(points: RatingPoint[]): DateTick[] {
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last) return [];
 
-  const formatTick = getTickFormatter(first.playedAt, last.playedAt);
-  const step = (points.length - 1) / (maxTickCount - 1);
-  const tickIndexes = Array.from({ length: maxTickCount }, (_, tickIndex) =>
-    Math.round(tickIndex * step),
+  const { pattern, tickCount } = getTickStyle(
+    differenceInCalendarDays(last.playedAt, first.playedAt),
   );
-  // The first point shares the first match's time, so next to that match it needs another label.
-  const isFirstMatchLabelled = tickIndexes.includes(1);
-
-  return points
-    .map(({ playedAt }, index) => ({ playedAt, index }))
+  const step = (points.length - 1) / (tickCount - 1);
+  const tickIndexes = Array.from({ length: tickCount }, (_, count) => Math.round(count * step));
+  const ticks = points
+    .map(({ playedAt }, index) => ({ index, playedAt }))
     .filter(({ index }) => tickIndexes.includes(index))
-    .map(({ playedAt, index }) => ({
-      index,
-      label: index === 0 && isFirstMatchLabelled ? "Start" : formatTick(playedAt),
-    }))
-    .filter(({ label }, tickIndex, ticks) => label !== ticks[tickIndex - 1]?.label);
+    .map(({ index, playedAt }) => ({ index, label: format(playedAt, pattern) }));
+
+  return ticks.flatMap((tick, tickIndex) => {
+    if (tick.label !== ticks[tickIndex + 1]?.label) return [tick];
+    return tickIndex === 0 ? [{ ...tick, label: "Start" }] : [];
+  });
 }
 
-/** The tooltip's text. The point at index 0 is the rating before the first match shown. */
+/** The tooltip's text until the user touches the chart. */
+export function formatPeak({ rating, playedAt }: RatingPoint, now = new Date()): string {
+  return joinDetails(`Peak ${formatRating(rating)}`, formatShortDate(playedAt, now));
+}
+
+/** The tooltip's text for a touched point. Index 0 is the rating before the first match shown. */
 export function formatPoint(
   { rating, rd, playedAt }: RatingPoint,
   index: number,

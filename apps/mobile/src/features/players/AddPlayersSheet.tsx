@@ -1,17 +1,15 @@
 import { useQueryClient } from "@tanstack/react-query";
 import Check from "lucide-react-native/icons/check";
 import { useRef, useState, type ReactElement } from "react";
-import { AccessibilityInfo, StyleSheet, View, type TextInput } from "react-native";
+import { AccessibilityInfo, type TextInput } from "react-native";
 import { addPlayer } from "@/api/generated/sdk.gen";
 import { invalidateCompetition } from "@/api/invalidateCompetition";
 import { useApiForm } from "@/api/useApiForm";
-import { formatList } from "@/format/text";
-import { spacing } from "@/theme";
+import { formatList, getFirstName } from "@/format/text";
 import { bindTextField } from "@/ui/bindTextField";
-import { Button } from "@/ui/Button";
+import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { playSuccessHaptic } from "@/ui/haptics";
 import { Notice } from "@/ui/Notice";
-import { Sheet } from "@/ui/Sheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { playerNameFieldProps, playerNameSchema } from "./playerNameField";
@@ -22,18 +20,18 @@ type AddPlayersSheetProps = { competitionId: string; onClose: () => void };
 
 export function AddPlayersSheet(props: AddPlayersSheetProps): ReactElement {
   return (
-    <Sheet
+    <FormSheet
       title="Add players"
-      message="A name is enough. They need no account."
+      message="Just a name. No account needed."
       onClose={props.onClose}
     >
       <AddPlayersForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
 function describeAddedNames(names: string[]): string {
-  const listedNames = names.slice(-maxListedNameCount);
+  const listedNames = names.slice(-maxListedNameCount).map(getFirstName);
   const earlierCount = names.length - listedNames.length;
   return `Added ${formatList(earlierCount > 0 ? [...listedNames, `${earlierCount} more`] : listedNames)}`;
 }
@@ -73,26 +71,12 @@ function AddPlayersForm({ competitionId, onClose }: AddPlayersSheetProps): React
       ) : (
         addedNames.length > 0 && <Notice icon={Check} message={describeAddedNames(addedNames)} />
       )}
-      <View style={styles.buttons}>
-        <Button
-          label={form.dirty ? "Cancel" : "Done"}
-          variant="secondary"
-          onPress={onClose}
-          style={styles.button}
-        />
-        <Button
-          label="Add"
-          isLoading={form.isSubmitting}
-          requiresConnection
-          onPress={submit}
-          style={styles.button}
-        />
-      </View>
+      <FormSheetButtons
+        form={form}
+        submitButton={{ label: "Add", onPress: submit }}
+        cancelLabel={form.dirty ? "Close" : "Done"}
+        onCancel={onClose}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: "row", gap: spacing.sm },
-  button: { flex: 1 },
-});

@@ -1,7 +1,9 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import type { Invitation } from "@/api/generated/types.gen";
 import { formatRelativeDay } from "@/format/dates";
 import { joinDetails } from "@/format/text";
+import { spacing } from "@/theme";
 import { Avatar } from "@/ui/Avatar";
 import { Button } from "@/ui/Button";
 import { ListRow } from "@/ui/ListRow";
@@ -29,8 +31,13 @@ export function InvitationRow({
           isLoading={isSaving}
           requiresConnection
           onPress={onRevoke}
+          style={styles.revoke}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  revoke: { marginRight: spacing.xs },
+});

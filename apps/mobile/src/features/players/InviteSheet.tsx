@@ -7,9 +7,8 @@ import type { Player } from "@/api/generated/types.gen";
 import { invalidateCompetition } from "@/api/invalidateCompetition";
 import { useApiForm } from "@/api/useApiForm";
 import { bindTextField } from "@/ui/bindTextField";
-import { Button } from "@/ui/Button";
+import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { Notice } from "@/ui/Notice";
-import { Sheet } from "@/ui/Sheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
@@ -33,13 +32,9 @@ export function InviteSheet({
 }: InviteSheetProps): ReactElement {
   const [player, setPlayer] = useState(initialPlayer);
   return (
-    <Sheet
+    <FormSheet
       title={player ? `Invite ${player.name}` : "Invite a new player"}
-      message={
-        player
-          ? "They take over this player, with its rating and matches."
-          : "They join once they accept in the app."
-      }
+      message={player ? "They keep their rating and matches." : "They join once they accept."}
       onClose={onClose}
     >
       <InviteForm
@@ -48,7 +43,7 @@ export function InviteSheet({
         onClearPlayer={() => setPlayer(null)}
         onClose={onClose}
       />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -98,13 +93,12 @@ function InviteForm({
         )
       )}
       <Text variant="caption" color="textMuted">
-        They need a Laurel account. Their username is on their Account screen.
+        They need a Laurel account.
       </Text>
-      <Button
-        label="Send invitation"
-        isLoading={form.isSubmitting}
-        requiresConnection
-        onPress={submit}
+      <FormSheetButtons
+        form={form}
+        submitButton={{ label: "Send", accessibilityLabel: "Send invitation", onPress: submit }}
+        onCancel={onClose}
       />
     </>
   );

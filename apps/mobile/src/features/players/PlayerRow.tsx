@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
-import { useWindowDimensions } from "react-native";
 import type { Competition } from "@/api/generated/types.gen";
 import { roleLabels } from "@/features/competitions/labels";
 import { joinDetails, joinLabelParts } from "@/format/text";
@@ -10,11 +9,9 @@ import { Chip } from "@/ui/Chip";
 import { IconButton } from "@/ui/IconButton";
 import { ListRow } from "@/ui/ListRow";
 import { RowSpinner } from "@/ui/RowSpinner";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 import { listPlayerActions } from "./playerActions";
 import { describeAccount, type RosterPlayer } from "./roster";
-
-// In text-scaled points. Below this, a chip would squeeze the name.
-const minWidthForChip = 350;
 
 type PlayerRowProps = {
   competition: Competition;
@@ -29,11 +26,11 @@ export function PlayerRow({
   isSaving,
   onOpenMenu,
 }: PlayerRowProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const isLinked = player.userId !== null;
   const roleLabel = isLinked && roleLabels[player.role];
   const chipLabel = player.invitation ? "Invited" : roleLabel;
-  const hasChip = chipLabel !== false && width / fontScale >= minWidthForChip;
+  const hasChip = chipLabel !== false && !isNarrow;
   const ownLabel = player.id === competition.playerId && "you";
   const hasMenu = listPlayerActions(competition, player).length > 0;
   const menuButton = hasMenu && (

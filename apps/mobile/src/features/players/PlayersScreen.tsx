@@ -1,6 +1,7 @@
 import { hasRole } from "@laurel/core";
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import {
   listCompetitionInvitationsOptions,
   listPlayersOptions,
@@ -8,6 +9,7 @@ import {
 import { invalidateCompetition } from "@/api/invalidateCompetition";
 import { useCompetition } from "@/features/competitions/useCompetition";
 import { useCompetitionId } from "@/features/competitions/useCompetitionId";
+import { spacing } from "@/theme";
 import { Notice } from "@/ui/Notice";
 import { QueryFallback } from "@/ui/QueryFallback";
 import { RefreshErrorNotice } from "@/ui/RefreshErrorNotice";
@@ -42,12 +44,17 @@ export function PlayersScreen(): ReactElement {
             tone="error"
             message="Couldn’t load the pending invitations."
             onRetry={() => void invitationsQuery.refetch()}
+            style={styles.notice}
           />
         ) : (
-          <RefreshErrorNotice query={playersQuery} />
+          <RefreshErrorNotice query={playersQuery} style={styles.notice} />
         )
       }
       onRefresh={() => invalidateCompetition(queryClient, competitionId)}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  notice: { marginTop: spacing.lg, marginHorizontal: spacing.gutter },
+});

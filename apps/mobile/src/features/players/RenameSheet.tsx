@@ -5,8 +5,7 @@ import type { Player } from "@/api/generated/types.gen";
 import { invalidateCompetition } from "@/api/invalidateCompetition";
 import { useApiForm } from "@/api/useApiForm";
 import { bindTextField } from "@/ui/bindTextField";
-import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/Sheet";
+import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { showSuccessToast } from "@/ui/Toast";
@@ -16,13 +15,13 @@ type RenameSheetProps = { competitionId: string; player: Player; onClose: () => 
 
 export function RenameSheet(props: RenameSheetProps): ReactElement {
   return (
-    <Sheet
+    <FormSheet
       title="Rename player"
       message="Past matches show the new name too."
       onClose={props.onClose}
     >
       <RenameForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }
 
@@ -49,7 +48,11 @@ function RenameForm({ competitionId, player, onClose }: RenameSheetProps): React
         onSubmitEditing={submit}
       />
       <SubmitErrorNotice error={submitError} onRetry={submit} />
-      <Button label="Save" isLoading={form.isSubmitting} requiresConnection onPress={submit} />
+      <FormSheetButtons
+        form={form}
+        submitButton={{ label: "Save", onPress: submit }}
+        onCancel={onClose}
+      />
     </>
   );
 }

@@ -45,6 +45,7 @@ export function RosterList({
   const changes = useRosterChanges(competition.id);
   const refreshControl = useRefreshControl(onRefresh);
   const canAddPlayers = hasRole(competition.role, "admin") && !competition.archived;
+  const hasSearch = players.length > maxCountWithoutSearch;
 
   function renderItem({ item }: { item: RosterItem }): ReactElement {
     const isSaving = item.id === changes.pendingRowId;
@@ -89,18 +90,26 @@ export function RosterList({
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
-          <View style={styles.header}>
+          <>
             {notice}
-            {canAddPlayers && (
-              <RosterButtons
-                onAdd={() => router.setParams({ add: "1" })}
-                onInvite={() => setIsInviting(true)}
-              />
+            {(canAddPlayers || hasSearch) && (
+              <View style={styles.header}>
+                {canAddPlayers && (
+                  <RosterButtons
+                    onAdd={() => router.setParams({ add: "1" })}
+                    onInvite={() => setIsInviting(true)}
+                  />
+                )}
+                {hasSearch && (
+                  <SearchField
+                    label="Search players"
+                    value={searchText}
+                    onChangeText={setSearchText}
+                  />
+                )}
+              </View>
             )}
-            {players.length > maxCountWithoutSearch && (
-              <SearchField label="Search players" value={searchText} onChangeText={setSearchText} />
-            )}
-          </View>
+          </>
         }
         ListEmptyComponent={<NoPlayerFound />}
         ListFooterComponent={canAddPlayers && players.length === 1 ? <RosterHint /> : null}

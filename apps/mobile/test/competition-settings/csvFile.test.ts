@@ -1,0 +1,25 @@
+import { createCsvFile } from "@/features/competition-settings/csvFile";
+
+const input = {
+  competitionName: "Chess",
+  kind: "matches",
+  csv: "Name",
+  exportedAt: new Date(2026, 0, 8),
+} as const;
+
+it("restores a byte order mark that decoding dropped", () => {
+  expect(createCsvFile(input).content).toBe("\uFEFFName");
+});
+
+it("adds no second byte order mark", () => {
+  expect(createCsvFile({ ...input, csv: "\uFEFFName" }).content).toBe("\uFEFFName");
+});
+
+it.each([
+  ["Office Table Tennis", "Office-Table-Tennis-matches-2026-01-08.csv"],
+  ["../2v2: 50% #1?", "2v2-50-1-matches-2026-01-08.csv"],
+  ["Échecs 将棋", "Échecs-将棋-matches-2026-01-08.csv"],
+  ["???", "matches-2026-01-08.csv"],
+])("names the export of %j %s", (competitionName, expectedName) => {
+  expect(createCsvFile({ ...input, competitionName }).name).toBe(expectedName);
+});
