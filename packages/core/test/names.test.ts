@@ -16,10 +16,20 @@ it("composes a name's accents", () => {
   expect(normalizeName("Zoe\u0308")).toBe("Zo\u00eb");
 });
 
+it("removes the invisible characters of pasted text", () => {
+  expect(normalizeName("\u202aFela \u200b Kuti\u202c")).toBe("Fela Kuti");
+});
+
+it("keeps the joiner of an emoji sequence", () => {
+  expect(normalizeName("\u{1f469}\u200d\u{1f680}")).toBe("\u{1f469}\u200d\u{1f680}");
+});
+
 it.each([
   ["Fela", "fela "],
   ["Zo\u00eb", "ZOE\u0308"],
   ["Strauß", "STRAUSS"],
+  ["O'Brien", "O\u2019Brien"],
+  ['"Ace" Lee', "\u201cAce\u201d Lee"],
   ["Οδυσσευς", "οδυσσευσ"],
 ])("gives %j and %j the same key", (name, otherName) => {
   expect(getNameKey(name)).toBe(getNameKey(otherName));
