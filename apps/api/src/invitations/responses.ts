@@ -1,11 +1,10 @@
 import { eq } from "drizzle-orm";
-import { getMembership, requireUnarchived, withMembershipLock } from "../competitions/membership";
+import { getMembership, withMembershipLock } from "../competitions/membership";
 import type { Database, Transaction } from "../db/database";
-import { invitations, players, type InvitationRow, type UserRow } from "../db/schema";
+import { invitations, type InvitationRow, type UserRow } from "../db/schema";
 import { createNotFoundError, createRefusalError } from "../errors";
-import { findAvailableName } from "../players/names";
-import { insertPlayer } from "../players/roster";
 import { withCompetitionLock } from "../ratings/lock";
+import { linkInvitee } from "./linking";
 import { getInvitation, type Invitation } from "./queries";
 
 type FinalStatus = Exclude<InvitationRow["status"], "pending">;
@@ -84,31 +83,4 @@ async function closeInvitation(
     .set({ status, playerId })
     .where(eq(invitations.id, invitationId));
   return getInvitation(transaction, invitationId);
-}
-
-/** Returns the id of the invitee's player. */
-async function linkInvitee(
-  transaction: Transaction,
-  { competition, player, invitee, inviteeUserId: userId }: Invitation,
-): Promise<string> {
-  requireUnarchived(competition);
-  if (!player) {
-    const name = await findAvailableName(transaction, competition.id, invitee.displayName);
-    return (await insertPlayer(transaction, competition, { name, userId })).id;
-  }
-  if (player.userId) {
-    throw createRefusalError({
-      code: "player_already_linked",
-      message: `Someone else has joined as ${player.name}. Decline this invitation and ask for a new one.`,
-      detail: `Player ${player.id} was linked to another user after the invitation was sent`,
-    });
-  }
-
-  // Leaving deactivated a returning user's player. Any other deactivation was an admin's choice.
-  const active = player.active || player.formerUserId === userId;
-  await transaction
-    .update(players)
-    .set({ userId, formerUserId: null, active })
-    .where(eq(players.id, player.id));
-  return player.id;
 }

@@ -32,10 +32,13 @@ export async function findAvailableName(
   transaction: Transaction,
   competitionId: string,
   name: string,
+  renamedPlayerId?: string,
 ): Promise<string> {
   let candidate = name;
-  for (let number = 2; await findNameHolder(transaction, competitionId, candidate); number++) {
-    const suffix = ` ${number}`;
+  let suffixNumber = 1;
+  while (await findNameHolder(transaction, competitionId, candidate, renamedPlayerId)) {
+    suffixNumber++;
+    const suffix = ` ${suffixNumber}`;
     candidate = truncateName(name, LIMITS.playerNameLength - suffix.length) + suffix;
   }
   return candidate;

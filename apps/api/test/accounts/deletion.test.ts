@@ -83,6 +83,32 @@ describe("the deletion job", () => {
     }
   });
 
+  it("leaves no name on a former player that another user has taken over", async () => {
+    const [account, successor] = [await createAccount("Ottoline Marsh"), await createAccount()];
+    const owner = await createCompetition();
+    const member = await addMember(owner, account);
+    await member.leaveCompetition();
+    const invitation = await owner.inviteUser(successor.email, member.playerId);
+    await successor.client.closeInvitation(invitation.id, "accept");
+
+    await deleteAccounts(account);
+
+    expect(await findTablesContaining("Ottoline")).toEqual([]);
+  });
+
+  it("lets an invitee join under their own name onto the deleted user's player", async () => {
+    const [account, successor] = [await createAccount(), await createAccount("Ada")];
+    const owner = await createCompetition();
+    const member = await addMember(owner, account);
+    await member.leaveCompetition();
+    const invitation = await owner.inviteUser(successor.email, member.playerId);
+    await deleteAccounts(account);
+
+    await successor.client.closeInvitation(invitation.id, "accept");
+
+    expect(await owner.getPlayer(member.playerId)).toMatchObject({ name: "Ada", active: true });
+  });
+
   it("renames, unlinks, demotes and deactivates the user's player", async () => {
     const account = await createAccount();
     const owner = await createCompetition();

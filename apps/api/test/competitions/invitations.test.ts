@@ -22,6 +22,7 @@ async function createInvitation(): Promise<InvitedLeague> {
 describe("inviting", () => {
   it.each([
     ["e-mail address", ({ email }: Account) => ` ${email.toUpperCase()} `],
+    ["e-mail address with directional marks", ({ email }: Account) => `\u202a${email}\u202c`],
     ["username", ({ username }: Account) => username.toUpperCase()],
     ["@username", ({ username }: Account) => `@${username}`],
   ])("finds a user by %s", async (_name, getKey) => {
@@ -134,6 +135,32 @@ describe("accepting", () => {
       active: true,
     });
   });
+
+  it("keeps the name that an admin gave the unlinked player", async () => {
+    const { owner, a, invitee, invitationId } = await createInvitation();
+
+    await invitee.client.closeInvitation(invitationId, "accept");
+
+    expect(await owner.getPlayer(a)).toMatchObject({ name: "A" });
+  });
+
+  it.each(["Ada", "Member"])(
+    "gives another user's former player to the invitee, active and named %s",
+    async (displayName) => {
+      const owner = await createCompetition();
+      const member = await addMember(owner);
+      await member.leaveCompetition();
+      const { client, email } = await createAccount(displayName);
+      const { id } = await owner.inviteUser(email, member.playerId);
+
+      await client.closeInvitation(id, "accept");
+
+      expect(await owner.getPlayer(member.playerId)).toMatchObject({
+        name: displayName,
+        active: true,
+      });
+    },
+  );
 
   it("creates one player when it is sent twice", async () => {
     const owner = await createCompetition();
