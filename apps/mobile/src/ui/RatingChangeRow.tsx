@@ -1,14 +1,16 @@
 import { getDisplayedChange } from "@laurel/core";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { describeChange, formatRating } from "@/format/numbers";
-import { joinLabelParts } from "@/format/text";
+import { joinDetails, joinLabelParts } from "@/format/text";
 import { createThemedStyles, spacing } from "@/theme";
 import { RatingDelta } from "./RatingDelta";
 import { Text } from "./Text";
+import { useIsNarrow } from "./useIsNarrow";
 
 type RatingChangeRowProps = {
   name: string;
+  leading?: ReactNode;
   /** A line such as "stays 3rd · RD 64". */
   detail?: string;
   before: number;
@@ -17,11 +19,17 @@ type RatingChangeRowProps = {
 
 export function RatingChangeRow({
   name,
+  leading,
   detail,
   before,
   after,
 }: RatingChangeRowProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
+  const secondLine = joinDetails(
+    isNarrow && `${formatRating(before)} → ${formatRating(after)}`,
+    detail,
+  );
   const change = getDisplayedChange(before, after);
   const label = joinLabelParts(
     name,
@@ -32,21 +40,26 @@ export function RatingChangeRow({
 
   return (
     <View accessible aria-label={label} style={styles.row}>
+      {leading}
       <View style={styles.player}>
         <Text variant="name" numberOfLines={2}>
           {name}
         </Text>
-        {detail ? (
+        {secondLine ? (
           <Text variant="meta" color="textMuted">
-            {detail}
+            {secondLine}
           </Text>
         ) : null}
       </View>
       <View style={styles.ratings}>
-        <Text variant="meta" color="textMuted">
-          {formatRating(before)} →
-        </Text>
-        <Text variant="number">{formatRating(after)}</Text>
+        {!isNarrow && (
+          <>
+            <Text variant="meta" color="textMuted">
+              {formatRating(before)} →
+            </Text>
+            <Text variant="number">{formatRating(after)}</Text>
+          </>
+        )}
         <RatingDelta change={change} style={styles.change} />
       </View>
     </View>
@@ -57,15 +70,13 @@ const useStyles = createThemedStyles((colors) => ({
   row: {
     minHeight: 56,
     flexDirection: "row",
-    flexWrap: "wrap",
     alignItems: "center",
-    alignContent: "center",
-    columnGap: spacing.sm,
+    gap: spacing.xs,
     paddingVertical: 10,
     borderBottomWidth: 1,
     borderBottomColor: colors.border,
   },
-  player: { flexGrow: 1, flexBasis: 120 },
-  ratings: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm, marginLeft: "auto" },
+  player: { flex: 1 },
+  ratings: { flexDirection: "row", alignItems: "baseline", gap: spacing.sm },
   change: { minWidth: 36 },
 }));

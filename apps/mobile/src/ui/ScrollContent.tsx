@@ -1,6 +1,9 @@
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { createThemedStyles, spacing } from "@/theme";
 import { useRefreshControl } from "./useRefreshControl";
 
@@ -8,6 +11,7 @@ import { useRefreshControl } from "./useRefreshControl";
 const keyboardClearance = 128;
 
 type ScrollContentProps = {
+  ref?: Ref<KeyboardAwareScrollViewRef>;
   onRefresh?: () => Promise<unknown>;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
@@ -15,6 +19,7 @@ type ScrollContentProps = {
 
 /** A screen's scrolling body, with gutters and a gap between its children. */
 export function ScrollContent({
+  ref,
   onRefresh,
   contentStyle,
   children,
@@ -25,6 +30,7 @@ export function ScrollContent({
   return (
     <View style={styles.container}>
       <KeyboardAwareScrollView
+        ref={ref}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
         bottomOffset={keyboardClearance}
         keyboardShouldPersistTaps="handled"

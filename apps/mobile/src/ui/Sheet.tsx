@@ -30,11 +30,18 @@ export function Sheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const isOverflowing = contentHeight > viewportHeight + spacing.sm;
   const bottomPadding = insets.bottom + spacing.md;
 
   return (
     <SheetFrame onClose={onClose} isDismissible={isDismissible}>
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <BottomSheetScrollView
+        keyboardShouldPersistTaps="handled"
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+      >
         {/* The sheet takes its height from the scroll content, so that includes the footer's. */}
         <View style={[styles.content, { marginBottom: footer ? footerHeight : bottomPadding }]}>
           {title !== undefined && (
@@ -51,7 +58,11 @@ export function Sheet({
       {footer ? (
         <View
           onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingBottom: bottomPadding }]}
+          style={[
+            styles.footer,
+            isOverflowing && styles.footerOverContent,
+            { paddingBottom: bottomPadding },
+          ]}
         >
           {footer}
         </View>
@@ -71,6 +82,9 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.sm,
     paddingTop: spacing.md,
     paddingHorizontal: spacing.gutter,
+    borderTopWidth: 1,
+    borderTopColor: "transparent",
     backgroundColor: colors.sheet,
   },
+  footerOverContent: { borderTopColor: colors.border },
 }));

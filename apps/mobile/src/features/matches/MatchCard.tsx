@@ -8,7 +8,7 @@ import { useCompetitionId } from "@/features/competitions/useCompetitionId";
 import { formatDateTime } from "@/format/dates";
 import { formatCount } from "@/format/numbers";
 import { joinLabelParts } from "@/format/text";
-import { radii, spacing } from "@/theme";
+import { radii, sizes, spacing } from "@/theme";
 import { Card } from "@/ui/Card";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
@@ -21,6 +21,7 @@ type MatchCardProps = {
   match: Match;
   /** The player whose row stays visible when a long match is collapsed. */
   focusPlayerId: string;
+  /** Replaces the date and time. */
   caption?: string;
   note?: string | null;
   isHighlighted?: boolean;
@@ -34,7 +35,7 @@ type MatchCardProps = {
 export function MatchCard({
   match,
   focusPlayerId,
-  caption = formatDateTime(match.playedAt),
+  caption,
   note,
   isHighlighted,
   action,
@@ -42,8 +43,10 @@ export function MatchCard({
 }: MatchCardProps): ReactElement {
   const queryClient = useQueryClient();
   const competitionId = useCompetitionId();
+  const captionText = caption ?? formatDateTime(match.playedAt);
   const participants = listParticipants(match);
   const shownParticipants = collapseParticipants(participants, focusPlayerId);
+  const hasTeams = participants.length > match.sides.length;
   const hiddenCount = participants.length - shownParticipants.length;
   const remainder = hiddenCount > 0 && `and ${formatCount(hiddenCount, "more player")}`;
 
@@ -60,7 +63,7 @@ export function MatchCard({
       <Pressable
         aria-label={joinLabelParts(
           `${getStatusLabel(match)} match`,
-          caption,
+          captionText,
           ...shownParticipants.map(describeParticipant),
           remainder,
           note,
@@ -72,7 +75,7 @@ export function MatchCard({
       <View style={styles.header}>
         <View aria-hidden style={styles.caption}>
           <Text variant="meta" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
-            {caption}
+            {captionText}
           </Text>
         </View>
         {action}
@@ -82,11 +85,12 @@ export function MatchCard({
       </View>
       <View aria-hidden style={styles.body}>
         {shownParticipants.map((participant, index) => (
-          <ParticipantLine
-            key={index}
-            participant={participant}
-            isStruckThrough={isStruckThrough(match)}
-          />
+          <View
+            key={participant.playerId}
+            style={hasTeams && index > 0 && participant.isFirstOfSide && styles.nextTeam}
+          >
+            <ParticipantLine participant={participant} isStruckThrough={isStruckThrough(match)} />
+          </View>
         ))}
         {remainder && (
           <Text variant="caption" color="textMuted">
@@ -107,9 +111,15 @@ export function MatchCard({
 const styles = StyleSheet.create({
   card: { paddingTop: 0, paddingBottom: spacing.md },
   target: { position: "absolute", inset: 0, borderRadius: radii.md },
-  header: { minHeight: 44, flexDirection: "row", alignItems: "center", pointerEvents: "box-none" },
+  header: {
+    minHeight: sizes.touchTarget,
+    flexDirection: "row",
+    alignItems: "center",
+    pointerEvents: "box-none",
+  },
   caption: { flex: 1, pointerEvents: "none" },
   status: { pointerEvents: "none" },
   body: { gap: spacing.xs, pointerEvents: "none" },
+  nextTeam: { paddingTop: spacing.sm },
   controls: { paddingTop: spacing.md, paddingBottom: spacing.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { formatNumber } from "@/format/numbers";
 import { spacing } from "@/theme";
 import { RatingDelta } from "@/ui/RatingDelta";
@@ -10,15 +10,18 @@ import { PlacementLabel } from "./PlacementLabel";
 type ParticipantLineProps = {
   participant: Participant;
   isStruckThrough: boolean;
-  /** A second line. With it, a long name wraps instead of being cut off. */
+  /** Lets a long name take two lines. Enlarged text always does. */
+  isExpanded?: boolean;
   detail?: string;
 };
 
 export function ParticipantLine({
   participant: { name, placement, score, change, isFirstOfSide },
   isStruckThrough,
+  isExpanded = false,
   detail,
 }: ParticipantLineProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const color = isStruckThrough ? "textMuted" : "text";
   const decoration = isStruckThrough && styles.struckThrough;
 
@@ -29,7 +32,7 @@ export function ParticipantLine({
         <Text
           variant="name"
           color={color}
-          numberOfLines={detail === undefined ? 1 : undefined}
+          numberOfLines={isExpanded || fontScale > 1.2 ? 2 : 1}
           style={decoration}
         >
           {name}

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { formatOrdinal } from "@/format/numbers";
 import { Text } from "@/ui/Text";
 
@@ -20,13 +20,9 @@ export function PlacementLabel({ placement, isMuted = false }: PlacementLabelPro
       variant="meta"
       color={placement === 1 && !isMuted ? "accentText" : "textMuted"}
       maxFontSizeMultiplier={maxFontScale}
-      style={[styles.label, { minWidth: columnWidth * Math.min(fontScale, maxFontScale) }]}
+      style={{ minWidth: columnWidth * Math.min(fontScale, maxFontScale) }}
     >
       {placement === null ? "" : formatOrdinal(placement)}
     </Text>
   );
 }
-
-const styles = StyleSheet.create({
-  label: { flexShrink: 0 },
-});

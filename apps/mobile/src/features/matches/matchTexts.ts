@@ -7,6 +7,7 @@ import { formatList, getFirstName } from "@/format/text";
 export type NamedSide = { placement: number; score: number | null; members: { name: string }[] };
 
 const maxListedNameCount = 3;
+const maxFullNamesLength = 28;
 
 export function sortByPlacement<Side extends { placement: number }>(sides: Side[]): Side[] {
   return [...sides].sort((a, b) => a.placement - b.placement);
@@ -20,24 +21,38 @@ export function formatNames(members: { name: string }[]): string {
   return formatList([...listedNames, formatCount(names.length - listedNames.length, "other")]);
 }
 
+export function formatFirstNames(members: { name: string }[]): string {
+  return formatNames(members.map(({ name }) => ({ name: getFirstName(name) })));
+}
+
+/** Falls back to first names when the full ones would crowd a sentence. */
+function formatShortNames(members: { name: string }[]): string {
+  const fullNames = formatNames(members);
+  return fullNames.length <= maxFullNamesLength ? fullNames : formatFirstNames(members);
+}
+
 /** "11–8". Null unless exactly two sides have scores. */
-function formatScoreline(sides: NamedSide[]): string | null {
+export function formatScoreline(sides: NamedSide[]): string | null {
   const scores = sortByPlacement(sides).flatMap(({ score }) => score ?? []);
   if (scores.length !== 2) return null;
   // A dash between negative numbers would read as another minus sign.
   return scores.map(formatNumber).join(scores.some((score) => score < 0) ? " to " : "–");
 }
 
-/** "Maya Chen wins 11–8", "Ada and Ben share first place", "Draw". */
-export function formatHeadline(sides: NamedSide[]): string {
+/** "Maya Chen wins", "Ada and Ben share first place", "Draw". */
+export function formatOutcome(sides: NamedSide[]): string {
   const firstSides = sides.filter(({ placement }) => placement === 1);
   const winners = firstSides.flatMap(({ members }) => members);
-  const scoreline = formatScoreline(sides);
-  const suffix = scoreline ? ` ${scoreline}` : "";
 
-  if (firstSides.length === sides.length) return `Draw${suffix}`;
-  if (firstSides.length > 1) return `${formatNames(winners)} share first place`;
-  return `${formatNames(winners)} ${winners.length === 1 ? "wins" : "win"}${suffix}`;
+  if (firstSides.length === sides.length) return "Draw";
+  if (firstSides.length > 1) return `${formatShortNames(winners)} share first place`;
+  return `${formatShortNames(winners)} ${winners.length === 1 ? "wins" : "win"}`;
+}
+
+/** "Maya Chen wins 11–8" */
+export function formatHeadline(sides: NamedSide[]): string {
+  const scoreline = formatScoreline(sides);
+  return scoreline ? `${formatOutcome(sides)} ${scoreline}` : formatOutcome(sides);
 }
 
 /** Identifies a match in a sentence: "Maya Chen 11–9 Jonas Weber, today 12:15". */
@@ -48,7 +63,7 @@ export function formatSummary({ sides, playedAt }: Match, now = new Date()): str
 
   const verb = first.placement === second.placement ? "drew with" : "beat";
   const result = formatScoreline(sides) ?? verb;
-  return `${formatNames(first.members)} ${result} ${formatNames(second.members)}, ${time}`;
+  return `${formatShortNames(first.members)} ${result} ${formatShortNames(second.members)}, ${time}`;
 }
 
 /** "you", or the actor's first name. */

@@ -1,5 +1,6 @@
 import { hasRole, LIMITS } from "@laurel/core";
-import { useCallback, useState, type ReactElement } from "react";
+import { useCallback, useRef, useState, type ReactElement } from "react";
+import type { KeyboardAwareScrollViewRef } from "react-native-keyboard-controller";
 import type { Competition, Match, Player } from "@/api/generated/types.gen";
 import { formatSummary } from "@/features/matches/matchTexts";
 import { Button } from "@/ui/Button";
@@ -13,7 +14,7 @@ import { useLeaveGuard } from "@/ui/useLeaveGuard";
 import { PlayedAtField } from "./form/PlayedAtField";
 import { RecentPlayers } from "./form/RecentPlayers";
 import { SideList } from "./form/SideList";
-import { togglePlayer } from "./lineup";
+import { isLineupComplete, togglePlayer } from "./lineup";
 import { PlayerPicker, type PickerTarget } from "./picker/PlayerPicker";
 import { PreviewSheet } from "./preview/PreviewSheet";
 import { lineupErrorPath, type ResultDraft } from "./resultSchema";
@@ -44,6 +45,7 @@ export function ResultEditor({
   initialValues,
   original,
 }: ResultEditorProps): ReactElement {
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
   const [draft, setDraft] = useState<ResultDraft | null>(null);
   const roster = useRoster(players, competition.playerId, original);
@@ -86,8 +88,9 @@ export function ResultEditor({
       onShowAll={showAllPlayers}
     />
   );
-  // A growing list of sides would push the players away from the finger, so they then go first.
-  const hasPlayersFirst = lineup.hasManySides && initialValues.sides.length === 2;
+  // Each added side would push the players further from the finger, so they then come first.
+  const isPrefilled = initialValues.sides.every(({ playerIds }) => playerIds.length > 0);
+  const hasPlayersFirst = !isPrefilled && (lineup.hasManySides || values.sides.length > 2);
   // In a long form, the field with the error may be out of view.
   const hasHiddenErrors = form.hasErrors && values.sides.length > 2;
 
@@ -106,10 +109,10 @@ export function ResultEditor({
         </>
       }
     >
-      <ScrollContent>
+      <ScrollContent ref={scrollRef}>
         {original && (
           <Notice
-            message={`Replaces ${formatSummary(original)}. Nothing changes until you confirm.`}
+            message={`Saved as “${formatSummary(original)}”. Nothing changes until you confirm.`}
           />
         )}
         <SegmentedControl
@@ -123,6 +126,11 @@ export function ResultEditor({
           form={form}
           playersById={roster.playersById}
           isTeamMode={lineup.isTeamMode}
+          isReadyForScores={
+            initialValues.entryMode === "score" &&
+            pickerTarget === null &&
+            isLineupComplete(values.sides, lineup)
+          }
           onChoosePlayers={setPickerTarget}
         />
         {!hasPlayersFirst && recentPlayers}
@@ -131,6 +139,7 @@ export function ResultEditor({
           error={getError("playedAt")}
           canResetToNow={!original}
           onChange={(playedAt) => setField("playedAt", playedAt)}
+          onPickerLayout={() => scrollRef.current?.scrollToEnd()}
         />
         {original && (
           <TextField

@@ -1,4 +1,4 @@
-import type { Mode } from "@laurel/core";
+import { normalizePlacements, type Mode } from "@laurel/core";
 import type { Match } from "@/api/generated/types.gen";
 import { emptySide, type ResultValues, type SideValues } from "./resultValues";
 
@@ -29,28 +29,29 @@ export function getNextSideIndex(sides: SideValues[], lineup: Lineup): number {
   return lineup.isTeamMode ? sizes.indexOf(Math.min(...sizes)) : sides.length;
 }
 
+/** Whether two sides are expected and both are full. Among many sides, another may always follow. */
+export function isLineupComplete(sides: SideValues[], lineup: Lineup): boolean {
+  const isFull = sides.every(({ playerIds }) => playerIds.length >= lineup.teamSize);
+  return isFull && sides.length === 2 && !lineup.hasManySides;
+}
+
 export function addSide(values: ResultValues): ResultValues {
   return { ...values, sides: [...values.sides, emptySide], scores: [...values.scores, ""] };
 }
 
 /** Closes the gap that the side leaves in the placements. */
 export function removeSide(values: ResultValues, sideIndex: number): ResultValues {
-  const removedPlacement = values.sides[sideIndex]?.placement ?? Infinity;
   const sides = values.sides.filter((_, index) => index !== sideIndex);
+  const placements = normalizePlacements(sides.map(({ placement }) => placement ?? Infinity));
   // Two sides have either a winner or a draw, never one placement alone.
   const isHalfPlaced = sides.length === 2 && sides.some(({ placement }) => placement === null);
-  const wasTied = sides.some(({ placement }) => placement === removedPlacement);
-
-  function getNewPlacement(placement: number | null): number | null {
-    if (placement === null || isHalfPlaced) return null;
-    const isMovingUp =
-      placement > removedPlacement && (!wasTied || placement > removedPlacement + 1);
-    return Math.min(isMovingUp ? placement - 1 : placement, sides.length);
-  }
 
   return {
     ...values,
-    sides: sides.map((side) => ({ ...side, placement: getNewPlacement(side.placement) })),
+    sides: sides.map((side, index) => ({
+      ...side,
+      placement: side.placement === null || isHalfPlaced ? null : placements[index]!,
+    })),
     scores: values.scores.filter((_, index) => index !== sideIndex),
   };
 }

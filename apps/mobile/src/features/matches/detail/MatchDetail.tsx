@@ -1,4 +1,3 @@
-import { FlashList } from "@shopify/flash-list";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { router } from "expo-router";
 import Ban from "lucide-react-native/icons/ban";
@@ -6,7 +5,7 @@ import Hourglass from "lucide-react-native/icons/hourglass";
 import Pencil from "lucide-react-native/icons/pencil";
 import Repeat from "lucide-react-native/icons/repeat";
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { FlatList, View } from "react-native";
 import type { Competition, Match } from "@/api/generated/types.gen";
 import { createThemedStyles, spacing } from "@/theme";
 import { Button } from "@/ui/Button";
@@ -46,23 +45,24 @@ export function MatchDetail({ competition, match, query }: MatchDetailProps): Re
     if (canReview) return <ReviewButtons match={match} />;
     if (!canWithdraw && !canEnterAgain) return null;
     return (
-      <>
-        {canWithdraw && <RejectButton match={match} label="Withdraw" />}
+      <View style={styles.buttons}>
+        {canWithdraw && <RejectButton match={match} label="Withdraw" style={styles.button} />}
         {canEnterAgain && (
           <Button
             label="Enter again"
-            icon={Repeat}
+            icon={canWithdraw ? undefined : Repeat}
             requiresConnection
             onPress={() => router.push(`${competitionPath}/enter-result?copyMatchId=${match.id}`)}
+            style={styles.button}
           />
         )}
-      </>
+      </View>
     );
   }
 
   return (
     <Screen header={<Header caption={competition.name} />} footer={renderFooter()}>
-      <FlashList
+      <FlatList
         data={listParticipants(match)}
         keyExtractor={({ playerId }) => playerId}
         renderItem={({ item }) => (
@@ -137,5 +137,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
+  buttons: { flexDirection: "row", gap: spacing.md },
+  button: { flex: 1 },
   actions: { paddingBottom: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
 }));

@@ -6,11 +6,14 @@ import { joinDetails } from "@/format/text";
 import { spacing } from "@/theme";
 import { Panel } from "@/ui/Panel";
 import { Text } from "@/ui/Text";
-import { formatHeadline, isStruckThrough } from "../matchTexts";
+import { formatOutcome, formatScoreline, isStruckThrough } from "../matchTexts";
 import { StatusChip } from "../StatusChip";
 
 export function MatchPanel({ match }: { match: Match }): ReactElement {
   const isStruck = isStruckThrough(match);
+  const scoreline = formatScoreline(match.sides);
+  const resultStyle = [styles.result, isStruck && styles.struckThrough];
+
   return (
     <Panel contentStyle={styles.content}>
       <Text variant="label" color="accentText" align="center">
@@ -21,17 +24,27 @@ export function MatchPanel({ match }: { match: Match }): ReactElement {
         variant="heading"
         color={isStruck ? "textMuted" : "text"}
         align="center"
-        style={[styles.headline, isStruck && styles.struckThrough]}
+        style={resultStyle}
       >
-        {formatHeadline(match.sides)}
+        {formatOutcome(match.sides)}
       </Text>
+      {scoreline !== null && (
+        <Text
+          variant="numberLarge"
+          color={isStruck ? "textMuted" : "accentText"}
+          align="center"
+          style={resultStyle}
+        >
+          {scoreline}
+        </Text>
+      )}
       <StatusChip match={match} />
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: "center", gap: spacing.sm, paddingVertical: spacing.gutter },
-  headline: { alignSelf: "stretch", marginBottom: spacing.xs },
+  content: { alignItems: "center", gap: spacing.sm },
+  result: { alignSelf: "stretch" },
   struckThrough: { textDecorationLine: "line-through" },
 });

@@ -40,7 +40,8 @@ export function ParticipantRow({
       <ParticipantLine
         participant={participant}
         isStruckThrough={isStruckThrough}
-        detail={ratingChange ? formatRatings(ratingChange, "→") : ""}
+        isExpanded
+        detail={ratingChange ? formatRatings(ratingChange, "→") : undefined}
       />
     </Pressable>
   );

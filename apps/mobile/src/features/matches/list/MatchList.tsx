@@ -1,10 +1,10 @@
-import { FlashList } from "@shopify/flash-list";
 import { useInfiniteQuery, useQueryClient } from "@tanstack/react-query";
-import { useEffect, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { FlatList, StyleSheet, View } from "react-native";
 import type { Competition, Match } from "@/api/generated/types.gen";
 import { getMatchListOptions } from "@/api/getMatchListOptions";
 import { invalidateCompetition } from "@/api/invalidateCompetition";
+import { formatDayHeading } from "@/format/dates";
 import { useIsOnline } from "@/services/network";
 import { spacing } from "@/theme";
 import { Notice } from "@/ui/Notice";
@@ -21,13 +21,11 @@ import { groupByDay, type MatchListItem } from "./groupByDay";
 import { MatchListCard } from "./MatchListCard";
 import { MatchListSkeleton } from "./MatchListSkeleton";
 
-// By default FlashList would insert a new match above the visible area.
-const scrollAnchoring = { disabled: true };
-
 type MatchListProps = {
   competition: Competition;
   isPendingOnly: boolean;
   highlightedMatchId: string | undefined;
+  filterControl: ReactNode;
   emptyState: ReactElement;
 };
 
@@ -35,6 +33,7 @@ export function MatchList({
   competition,
   isPendingOnly,
   highlightedMatchId,
+  filterControl,
   emptyState,
 }: MatchListProps): ReactElement {
   const queryClient = useQueryClient();
@@ -58,7 +57,9 @@ export function MatchList({
   }
 
   function renderItem({ item }: { item: MatchListItem }): ReactElement {
-    if (item.type === "day") return <SectionLabel style={styles.day}>{item.heading}</SectionLabel>;
+    if (item.type === "day") {
+      return <SectionLabel style={styles.day}>{formatDayHeading(item.day)}</SectionLabel>;
+    }
     return (
       <View style={styles.card}>
         <MatchListCard
@@ -71,12 +72,20 @@ export function MatchList({
     );
   }
 
-  if (!query.data) return <QueryFallback query={query} skeleton={<MatchListSkeleton />} />;
+  if (!query.data) {
+    return (
+      <>
+        {filterControl ? <View style={styles.pinnedFilter}>{filterControl}</View> : null}
+        <QueryFallback query={query} skeleton={<MatchListSkeleton />} />
+      </>
+    );
+  }
 
   const items = groupByDay(query.data.pages.flatMap((page) => page.items));
   if (items.length === 0) {
     return (
       <ScrollContent onRefresh={refreshList}>
+        {filterControl}
         <RefreshErrorNotice query={query} />
         {emptyState}
       </ScrollContent>
@@ -84,17 +93,24 @@ export function MatchList({
   }
   return (
     <>
-      <FlashList
+      <FlatList
         data={items}
         keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
+
         renderItem={renderItem}
-        maintainVisibleContentPosition={scrollAnchoring}
-        onEndReached={query.hasNextPage ? () => void loadNextPage() : undefined}
+        windowSize={7}
+        onEndReached={() => {
+          if (query.hasNextPage && !query.isFetchNextPageError) void loadNextPage();
+        }}
         onEndReachedThreshold={2}
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
-        ListHeaderComponent={<RefreshErrorNotice query={query} style={styles.notice} />}
+        ListHeaderComponent={
+          <>
+            {filterControl ? <View style={styles.headerItem}>{filterControl}</View> : null}
+            <RefreshErrorNotice query={query} style={styles.headerItem} />
+          </>
+        }
         ListFooterComponent={
           query.hasNextPage ? (
             <NextPageStatus
@@ -126,7 +142,8 @@ function NextPageStatus({ errorMessage, onRetry }: NextPageStatusProps): ReactEl
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  notice: { marginTop: spacing.md },
+  pinnedFilter: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
+  headerItem: { marginTop: spacing.sm, marginBottom: spacing.xs },
   day: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   card: { paddingBottom: spacing.sm },
 });

@@ -30,11 +30,9 @@ export function MatchListCard({
   const { playerId } = competition;
   const { canReview, canWithdraw, canVoid } = getMatchPermissions(match, competition);
 
-  // The list recycles cards. The keys keep a request's state from passing to another match.
   function renderControls(): ReactElement | null {
-    if (canReview) return <ReviewButtons key={match.id} match={match} isCompact />;
-    if (canWithdraw)
-      return <RejectButton key={match.id} match={match} label="Withdraw" isCompact />;
+    if (canReview) return <ReviewButtons match={match} isCompact />;
+    if (canWithdraw) return <RejectButton match={match} label="Withdraw" isCompact />;
     return null;
   }
 

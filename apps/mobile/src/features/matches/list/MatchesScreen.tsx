@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+
 import type { Competition } from "@/api/generated/types.gen";
 import { useCompetition } from "@/features/competitions/useCompetition";
-import { spacing } from "@/theme";
+
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { NoMatches, NoPendingMatches } from "./EmptyMatchList";
 import { MatchList } from "./MatchList";
@@ -26,9 +26,10 @@ function FilteredList({ competition, savedMatchId }: FilteredListProps): ReactEl
   const isPendingOnly = filter === "pending";
 
   return (
-    <View style={styles.screen}>
-      {(pendingCount > 0 || isPendingOnly) && (
-        <View style={styles.filter}>
+    <MatchList
+      key={filter}
+      filterControl={
+        (pendingCount > 0 || isPendingOnly) && (
           <SegmentedControl
             label="Matches to show"
             options={[
@@ -38,26 +39,18 @@ function FilteredList({ competition, savedMatchId }: FilteredListProps): ReactEl
             value={filter}
             onChange={setFilter}
           />
-        </View>
-      )}
-      <MatchList
-        key={filter}
-        competition={competition}
-        isPendingOnly={isPendingOnly}
-        highlightedMatchId={savedMatchId}
-        emptyState={
-          isPendingOnly ? (
-            <NoPendingMatches onShowAll={() => setFilter("all")} />
-          ) : (
-            <NoMatches competition={competition} />
-          )
-        }
-      />
-    </View>
+        )
+      }
+      competition={competition}
+      isPendingOnly={isPendingOnly}
+      highlightedMatchId={savedMatchId}
+      emptyState={
+        isPendingOnly ? (
+          <NoPendingMatches onShowAll={() => setFilter("all")} />
+        ) : (
+          <NoMatches competition={competition} />
+        )
+      }
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  screen: { flex: 1 },
-  filter: { paddingHorizontal: spacing.gutter, paddingTop: spacing.md },
-});

@@ -1,19 +1,18 @@
+import { startOfDay } from "date-fns/startOfDay";
 import type { Match } from "@/api/generated/types.gen";
-import { formatDayHeading, getLocalDayKey } from "@/format/dates";
 
 export type MatchListItem =
-  { type: "day"; key: string; heading: string } | { type: "match"; key: string; match: Match };
+  { type: "day"; key: string; day: Date } | { type: "match"; key: string; match: Match };
 
-/** Puts a heading before the first match of each local day. `matches` are sorted by time. */
-export function groupByDay(matches: Match[], now = new Date()): MatchListItem[] {
+/** Puts the local day before its first match. `matches` are sorted by time. */
+export function groupByDay(matches: Match[]): MatchListItem[] {
   const items: MatchListItem[] = [];
   let currentDayKey: string | undefined;
   for (const match of matches) {
-    const dayKey = getLocalDayKey(match.playedAt);
-    if (dayKey !== currentDayKey) {
-      items.push({ type: "day", key: dayKey, heading: formatDayHeading(match.playedAt, now) });
-      currentDayKey = dayKey;
-    }
+    const day = startOfDay(match.playedAt);
+    const dayKey = String(day.getTime());
+    if (dayKey !== currentDayKey) items.push({ type: "day", key: dayKey, day });
+    currentDayKey = dayKey;
     items.push({ type: "match", key: match.id, match });
   }
   return items;

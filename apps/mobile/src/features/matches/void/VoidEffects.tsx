@@ -12,7 +12,7 @@ import { TextLink } from "@/ui/TextLink";
 import { formatRankChange } from "../formatRankChange";
 import { RatingChangeSkeleton } from "../RatingChangeSkeleton";
 
-const initialRowCount = 4;
+const initialRowCount = 8;
 const rowsPerStep = 50;
 
 type VoidEffectsProps = { competitionId: string; matchId: string };

@@ -23,7 +23,11 @@ export function PlacementSheet({
 }: PlacementSheetProps): ReactElement {
   const options = Array.from({ length: sideCount }, (_, index) => index + 1);
   return (
-    <Sheet title={sideName} message="For a tie, choose the same place twice." onClose={onClose}>
+    <Sheet
+      title={sideName}
+      message="For a tie, choose a place that is already taken."
+      onClose={onClose}
+    >
       <View role="radiogroup" aria-label="Placement" style={styles.grid}>
         {options.map((option) => (
           <View key={option} style={styles.cell}>

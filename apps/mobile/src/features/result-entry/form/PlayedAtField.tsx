@@ -18,6 +18,8 @@ type PlayedAtFieldProps = {
   error: string | undefined;
   canResetToNow: boolean;
   onChange: (value: Date | null) => void;
+  /** An inline picker opens below the field, which may be out of view. */
+  onPickerLayout: () => void;
 };
 
 export function PlayedAtField({
@@ -25,6 +27,7 @@ export function PlayedAtField({
   error,
   canResetToNow,
   onChange,
+  onPickerLayout,
 }: PlayedAtFieldProps): ReactElement {
   const styles = useStyles();
   const { DateTimePicker } = useServices();
@@ -61,12 +64,14 @@ export function PlayedAtField({
       </View>
       <FieldError message={error} />
       {openedAt && (
-        <DateTimePicker
-          value={value ?? openedAt}
-          maximumDate={openedAt}
-          onChange={onChange}
-          onClose={() => setOpenedAt(null)}
-        />
+        <View onLayout={onPickerLayout}>
+          <DateTimePicker
+            value={value ?? openedAt}
+            maximumDate={openedAt}
+            onChange={onChange}
+            onClose={() => setOpenedAt(null)}
+          />
+        </View>
       )}
     </Section>
   );

@@ -25,7 +25,9 @@ export const RecentPlayers = memo(function RecentPlayers({
   onToggle,
   onShowAll,
 }: RecentPlayersProps) {
-  const target = lineup.isTeamMode && `to side ${getNextSideIndex(sides, lineup) + 1}`;
+  const isFillingTeams =
+    lineup.isTeamMode && sides.some(({ playerIds }) => playerIds.length < lineup.teamSize);
+  const target = isFillingTeams && `for side ${getNextSideIndex(sides, lineup) + 1}`;
   return (
     <Section label={joinDetails("Recent players", target)}>
       <View style={styles.pills}>

@@ -28,7 +28,7 @@ export function ScoreInput({ isCompact, isInvalid, ...props }: ScoreInputProps):
       {...props}
       keyboardType={keyboardType}
       autoCorrect={false}
-      selectTextOnFocus
+
       placeholder={isFocused ? "" : "–"}
       maxLength={maxScoreLength}
       maxFontSizeMultiplier={maxFontScale}

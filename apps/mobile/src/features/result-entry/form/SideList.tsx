@@ -1,13 +1,14 @@
-import { createRef, useMemo, useState, type ReactElement } from "react";
+import { createRef, useEffect, useEffectEvent, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View, type TextInput } from "react-native";
 import type { Player } from "@/api/generated/types.gen";
 import { formatNames } from "@/features/matches/matchTexts";
 import { spacing } from "@/theme";
 import { FieldError } from "@/ui/FieldError";
-import { Text } from "@/ui/Text";
+
 import { removeSide } from "../lineup";
 import { getFinalPlacements, getNextPlacement, setPlacement, setPlacements } from "../placements";
 import type { ResultForm } from "../useResultForm";
+import { PlacementGuide } from "./PlacementGuide";
 import { PlacementSheet } from "./PlacementSheet";
 import { PlacementButton, WinnerChoice } from "./resultControls";
 import { ScoreInput } from "./ScoreInput";
@@ -19,6 +20,8 @@ type SideListProps = {
   form: ResultForm;
   playersById: ReadonlyMap<string, Player>;
   isTeamMode: boolean;
+  /** Turning true moves the focus to the first score, while that is blank. */
+  isReadyForScores: boolean;
   onChoosePlayers: (sideIndex: number) => void;
 };
 
@@ -26,6 +29,7 @@ export function SideList({
   form,
   playersById,
   isTeamMode,
+  isReadyForScores,
   onChoosePlayers,
 }: SideListProps): ReactElement {
   const { values, updateValues, getError } = form;
@@ -37,10 +41,18 @@ export function SideList({
   );
   const [placedSideIndex, setPlacedSideIndex] = useState<number | null>(null);
 
+  const focusFirstScore = useEffectEvent(() => {
+    if (values.scores[0] === "") scoreRefs[0]?.current?.focus();
+  });
+  useEffect(() => {
+    if (isReadyForScores) focusFirstScore();
+  }, [isReadyForScores]);
+
   const hasManySides = sideCount > 2;
   const teams = sides.map(({ playerIds }) => playerIds.flatMap((id) => playersById.get(id) ?? []));
   const placements = getFinalPlacements(values);
   const nextPlacement = getNextPlacement(sides);
+  const hasPlayerError = sides.some((_, index) => getError(`sides.${index}.playerIds`));
 
   function getSideName(index: number): string {
     return formatNames(teams[index] ?? []) || `Side ${index + 1}`;
@@ -90,11 +102,7 @@ export function SideList({
 
   return (
     <View style={styles.list}>
-      {hasManySides && entryMode === "placement" && (
-        <Text variant="caption" color="textMuted">
-          Tap the boxes in finishing order. Tap one again to change it or to make a tie.
-        </Text>
-      )}
+      {hasManySides && entryMode === "placement" && <PlacementGuide form={form} />}
       {teams.map((team, index) => (
         <SideCard
           key={index}
@@ -118,7 +126,7 @@ export function SideList({
           {renderResultControl(index)}
         </SideCard>
       ))}
-      {!hasManySides && <FieldError message={getError("sides.0.placement")} />}
+      {!hasManySides && !hasPlayerError && <FieldError message={getError("sides.0.placement")} />}
       <SideOptions form={form} />
       {placedSideIndex !== null && (
         <PlacementSheet

@@ -32,13 +32,7 @@ export function SideOptions({ form }: { form: ResultForm }): ReactElement {
         />
       );
     }
-    if (values.sides.every(({ placement }) => placement === null)) return null;
-    return (
-      <TextLink
-        label="Clear places"
-        onPress={() => updateValues((current) => setPlacements(current, []))}
-      />
-    );
+    return null;
   }
 
   return (

@@ -1,6 +1,6 @@
-import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
+import { BottomSheetFlatList, type BottomSheetFlatListMethods } from "@gorhom/bottom-sheet";
 import { getNameKey, hasRole, LIMITS, normalizeName } from "@laurel/core";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Competition, Player } from "@/api/generated/types.gen";
@@ -31,6 +31,7 @@ export function PlayerSearch({
   onSelect,
 }: PlayerSearchProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const listRef = useRef<BottomSheetFlatListMethods>(null);
   const [searchText, setSearchText] = useState("");
   const isAdmin = hasRole(competition.role, "admin");
   const foundPlayers = searchPlayers(players, searchText);
@@ -39,6 +40,11 @@ export function PlayerSearch({
     isAdmin &&
     newName !== "" &&
     !foundPlayers.some(({ name }) => getNameKey(name) === getNameKey(newName));
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }
 
   function selectPlayer(playerId: string): void {
     setSearchText("");
@@ -70,16 +76,17 @@ export function PlayerSearch({
           value={searchText}
           autoCapitalize="words"
           maxLength={LIMITS.playerNameLength}
-          onChangeText={setSearchText}
+          onChangeText={changeSearchText}
         />
       </View>
       <BottomSheetFlatList
+        ref={listRef}
         data={foundPlayers}
         keyExtractor={({ id }) => id}
         renderItem={renderPlayer}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
         ListEmptyComponent={
           <Text color="textMuted" style={styles.empty}>

@@ -38,7 +38,7 @@ export function PreviewNotices({
       {laterMatchCount > 0 && (
         <Notice
           icon={RotateCcw}
-          message={`These are the ratings at that time. ${laterMatches} will be rated again.`}
+          message={`${laterMatches} will be rated again. Below are the ratings at the time of this one.`}
         />
       )}
     </>

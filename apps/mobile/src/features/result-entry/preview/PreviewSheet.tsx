@@ -94,7 +94,10 @@ export function PreviewSheet({
   return (
     <Sheet
       isDismissible={!saver.isSaving}
-      onClose={onClose}
+      // Android's back button calls this even while the sheet is not dismissible.
+      onClose={() => {
+        if (!saver.isSaving) onClose();
+      }}
       footer={
         <>
           <SubmitErrorNotice error={saver.error} onRetry={() => saver.save(draft)} />

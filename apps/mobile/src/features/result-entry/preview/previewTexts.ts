@@ -1,7 +1,7 @@
 import { getDisplayedChange } from "@laurel/core";
-import { formatNames, sortByPlacement } from "@/features/matches/matchTexts";
+import { formatFirstNames, sortByPlacement } from "@/features/matches/matchTexts";
 import { formatCount, formatPercent } from "@/format/numbers";
-import { getFirstName } from "@/format/text";
+
 import type { PreviewSide } from "./computePreview";
 
 export type PreviewHighlight = { change: number; caption: string };
@@ -18,12 +18,16 @@ export function getPreviewHighlight(sides: PreviewSide[]): PreviewHighlight {
   const byGain = [...sides].sort((a, b) => getSideChange(b) - getSideChange(a));
   const side = sortByPlacement(byGain)[0]!;
   const change = getSideChange(side);
-  const name = formatNames(side.members.map((member) => ({ name: getFirstName(member.name) })));
-  const isShared = sides.filter(({ placement }) => placement === 1).length > 1;
+  const name = formatFirstNames(side.members);
+  const firstSides = sides.filter(({ placement }) => placement === 1);
+  const isShared = firstSides.length > 1;
 
   function getCaption(): string {
     if (side.winProbability === null) {
-      if (isShared) return `For ${name}, who gains the most among them.`;
+      if (isShared) {
+        const isEqualForAll = firstSides.every((other) => getSideChange(other) === change);
+        return isEqualForAll ? "For each of them." : `For ${name}, who gains the most.`;
+      }
       return `Ahead of ${formatCount(sides.length - 1, side.members.length > 1 ? "team" : "other")}.`;
     }
     const chance = `the ratings gave ${name} ${formatPercent(side.winProbability)}.`;
