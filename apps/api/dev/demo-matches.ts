@@ -6,10 +6,10 @@ import type { Random } from "./random";
 export type DemoMatch = { playedAt: Date; sides: SideDraft[] };
 
 const NEWCOMER_DAY_COUNT = 7;
-// How far luck can outweigh skill, which ranges from 0 to 1.
-const LUCK = 1.8;
+// The range of the random term in a player's result. The skill term ranges from 0 to 1.
+const NOISE_AMPLITUDE = 1.8;
 
-/** Invents a history up to `now` in which stronger players win more often. */
+/** Generates a history up to `now` in which stronger players win more often. */
 export function generateMatches(
   demo: DemoCompetition,
   playerIds: string[],
@@ -44,7 +44,8 @@ function generateSides(demo: DemoCompetition, playerIds: string[], random: Rando
   // Lower is better, as with placements.
   const results = lineups.map((lineup) =>
     lineup.reduce(
-      (sum, id) => sum + playerIds.indexOf(id) / playerIds.length + LUCK * random.getFraction(),
+      (sum, id) =>
+        sum + playerIds.indexOf(id) / playerIds.length + NOISE_AMPLITUDE * random.getFraction(),
       0,
     ),
   );

@@ -74,17 +74,20 @@ async function seedRoster(
 ): Promise<string[]> {
   const playerIds = new Map([[DEMO_ACCOUNTS[demo.owner], owner.player.id]]);
   for (const name of demo.playerNames) {
-    if (!playerIds.has(name))
+    if (!playerIds.has(name)) {
       playerIds.set(name, (await addPlayer(context.database, owner, name)).id);
+    }
   }
 
   for (const username of [...demo.admins, ...demo.members, ...demo.invitees]) {
     const playerId = playerIds.get(DEMO_ACCOUNTS[username])!;
     const invitation = await inviteUser(context, owner, { emailOrUsername: username, playerId });
-    if (!demo.invitees.includes(username))
+    if (!demo.invitees.includes(username)) {
       await acceptInvitation(context.database, accounts.get(username)!, invitation.id);
-    if (demo.admins.includes(username))
+    }
+    if (demo.admins.includes(username)) {
       await updatePlayer(context.database, owner, playerId, { role: "admin" });
+    }
   }
   return demo.playerNames.map((name) => playerIds.get(name)!);
 }

@@ -8,7 +8,7 @@ const faultSchema = z.object({
   method: z.string().optional(),
   path: z.string().default(""),
   delayMs: z.number().default(1000),
-  /** Serve the request first, and fail only its response. */
+  /** Serve the request first, and fail only its response. Applies to JSON responses only. */
   afterHandling: z.boolean().default(false),
 });
 

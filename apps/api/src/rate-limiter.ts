@@ -45,8 +45,9 @@ export function createRateLimiter(
       // Unlike consume, penalty only counts, which lets each account have its own limit.
       const { consumedPoints, msBeforeNext } = await getStore(rule).penalty(getSha256(subject));
       const allowedPoints = limit ?? limits[rule].points;
-      if (consumedPoints > allowedPoints)
+      if (consumedPoints > allowedPoints) {
         throw createRateLimitError(rule, allowedPoints, msBeforeNext);
+      }
     },
     async resetCount(rule, subject) {
       await getStore(rule).delete(getSha256(subject));

@@ -7,14 +7,14 @@ const REFERENCE_VALUES = [
   {
     name: "elo",
     winner: [1516],
-    drawer: [1500],
+    afterDraw: [1500],
     threeSides: [[1423.8254], [1493.9149], [1682.2597]],
     teams: [[1620.4821], [1320.4821], [1529.5179]],
   },
   {
     name: "glicko1",
     winner: [1662.212, 290.2305],
-    drawer: [1500, 290.2305],
+    afterDraw: [1500, 290.2305],
     threeSides: [
       [1456.2061, 83.902],
       [1462.092, 134.6181],
@@ -29,7 +29,7 @@ const REFERENCE_VALUES = [
   {
     name: "glicko2",
     winner: [1662.3109, 290.319],
-    drawer: [1500, 290.319],
+    afterDraw: [1500, 290.319],
     threeSides: [
       [1448.9697, 78.0526],
       [1463.3626, 132.0643],
@@ -56,7 +56,7 @@ describe.each(REFERENCE_VALUES)("$name with default parameters", (expected) => {
   it("rates new players who draw", () => {
     const states = rateIndividuals(system, [newPlayer, newPlayer], [1, 1]);
 
-    for (const state of states) expectState(state, expected.drawer);
+    for (const state of states) expectState(state, expected.afterDraw);
   });
 
   it("rates three sides with a tie for second", () => {

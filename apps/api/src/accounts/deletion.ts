@@ -55,8 +55,9 @@ async function deleteAccount(transaction: Transaction, userId: string, isDue: SQ
     .from(players)
     .where(isOwnPlayer)
     .orderBy(players.competitionId);
-  for (const { competitionId } of ownPlayers)
+  for (const { competitionId } of ownPlayers) {
     await acquireCompetitionLock(transaction, competitionId);
+  }
 
   const ownedCompetitions = await transaction
     .select({ id: competitions.id })

@@ -8,7 +8,7 @@ export type GoogleVerifier = { verifyIdToken(idToken: string): Promise<GoogleIde
 const GOOGLE_KEY_SET_URL = "https://www.googleapis.com/oauth2/v3/certs";
 const GOOGLE_ISSUERS = ["https://accounts.google.com", "accounts.google.com"];
 
-// These mean that the key set could not be fetched, which is not the token's fault.
+// These mean that the key set could not be fetched, so they say nothing about the token.
 const KEY_SET_ERROR_CODES = [
   errors.JOSEError.code,
   errors.JWKSTimeout.code,
@@ -41,7 +41,9 @@ export function createGoogleVerifier(
         throw isTokenError ? createInvalidTokenError(error.message) : error;
       });
       const claims = claimsSchema.safeParse(payload).data;
-      if (!claims) throw createInvalidTokenError("claim email_verified is not true");
+      if (!claims) {
+        throw createInvalidTokenError("expected claims sub, email and email_verified: true");
+      }
       return { subject: claims.sub, email: claims.email, name: claims.name };
     },
   };

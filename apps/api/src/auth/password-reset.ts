@@ -14,10 +14,7 @@ const MAX_ATTEMPTS = 5;
 
 export async function requestPasswordReset(context: Context, email: string): Promise<void> {
   await context.rateLimiter.enforceLimit("resetsPerEmail", email);
-  const code = String(randomInt(10 ** LIMITS.resetCodeLength)).padStart(
-    LIMITS.resetCodeLength,
-    "0",
-  );
+  const code = generateResetCode();
   // Hashed before the lookup, so that an unknown address takes as long.
   const codeHash = await hashSecret(code);
   const user = await findUserByEmail(context.database, email);
@@ -74,6 +71,11 @@ export async function confirmPasswordReset(
   });
   await context.rateLimiter.resetCount("passwordAttemptsPerEmail", email);
   return startSession(context, user);
+}
+
+function generateResetCode(): string {
+  const digitCount = LIMITS.resetCodeLength;
+  return String(randomInt(10 ** digitCount)).padStart(digitCount, "0");
 }
 
 function createResetMail(email: string, code: string): Mail {

@@ -28,10 +28,9 @@ export async function findSavedMatches(
     submissionsById.set(id, submission);
   }
 
+  const matchRows = await findMatchRows(transaction, competitionId, [...submissionsById.keys()]);
   const savedMatches = new Map<Submission, MatchRow>();
-  for (const match of await findMatchRows(transaction, competitionId, [
-    ...submissionsById.keys(),
-  ])) {
+  for (const match of matchRows) {
     const submission = submissionsById.get(match.id)!;
     if (match.inputHash !== getInputHash(submission)) {
       throw createRefusalError({

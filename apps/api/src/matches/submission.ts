@@ -37,9 +37,8 @@ export function correctMatch(
     const { competition, player } = current;
     const original = await getMatchRow(transaction, competition.id, matchId);
     const submission = { input, original, pathPrefix: "match." };
-    const savedMatch = (await findSavedMatches(transaction, competition.id, [submission])).get(
-      submission,
-    );
+    const savedMatches = await findSavedMatches(transaction, competition.id, [submission]);
+    const savedMatch = savedMatches.get(submission);
     if (savedMatch) return loadSingleMatchDetails(transaction, savedMatch);
 
     requireStatus(original, "confirmed");
@@ -67,14 +66,11 @@ function saveSubmissions(
     const savedMatches = await findSavedMatches(transaction, competitionId, submissions);
     const newSubmissions = submissions.filter((submission) => !savedMatches.has(submission));
     if (newSubmissions.length > 0) {
-      const newMatches = await addMatches(
-        transaction,
-        current,
-        newSubmissions,
-        context.getCurrentTime(),
-      );
-      for (const [index, submission] of newSubmissions.entries())
+      const now = context.getCurrentTime();
+      const newMatches = await addMatches(transaction, current, newSubmissions, now);
+      for (const [index, submission] of newSubmissions.entries()) {
         savedMatches.set(submission, newMatches[index]!);
+      }
     }
     return loadMatchDetails(
       transaction,

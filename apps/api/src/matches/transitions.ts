@@ -75,8 +75,9 @@ function applyTransition(
       requireUnarchived(competition);
       requireStatus(match, expectedStatus);
       const updatedMatch = await updateMatchStatus(transaction, match, change);
-      if (change.status !== "rejected")
+      if (change.status !== "rejected") {
         await replayRatings(transaction, competition, getPosition(match));
+      }
       return loadSingleMatchDetails(transaction, updatedMatch);
     },
   );

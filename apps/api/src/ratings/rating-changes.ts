@@ -6,9 +6,9 @@ import {
   type MatchSide,
   type RatingSystem,
 } from "@laurel/core";
-import { and, count, eq, ne, sql, type SQL } from "drizzle-orm";
+import { and, eq, ne, sql, type SQL } from "drizzle-orm";
 import { readInBatches } from "../db/cursor";
-import { getOnlyRow, type Transaction } from "../db/database";
+import type { Transaction } from "../db/database";
 import { matches, type CompetitionRow, type RatingChangeRow } from "../db/schema";
 import { HISTORY_END, toRowValue, type Position } from "./position";
 import { loadStandings, type Standings } from "./standings";
@@ -82,19 +82,16 @@ export async function advanceStandings(
   standings: Standings,
 ): Promise<void> {
   const chunks = computeRatingChanges(transaction, competition, range, standings);
-  while (!(await chunks.next()).done);
+  let result = await chunks.next();
+  while (!result.done) result = await chunks.next();
 }
 
-export async function countMatches(
+export function countMatches(
   transaction: Transaction,
   competitionId: string,
   range: ReplayRange,
 ): Promise<number> {
-  const rows = await transaction
-    .select({ matchCount: count() })
-    .from(matches)
-    .where(isInRange(competitionId, range));
-  return getOnlyRow(rows).matchCount;
+  return transaction.$count(matches, isInRange(competitionId, range));
 }
 
 function isInRange(competitionId: string, range: ReplayRange): SQL | undefined {
@@ -112,8 +109,9 @@ function* splitIntoChunks(batch: readonly ReplayedMatch[]): Generator<ReplayedMa
   let fillRatio = 0;
   for (const match of batch) {
     const rowCount = match.sides.reduce((sum, side) => sum + side.playerIds.length, 0);
-    fillRatio +=
-      rowCount / MAX_CHUNK_ROWS + (rowCount * (match.sides.length - 2)) / MAX_CHUNK_PAIRINGS;
+    // A row's own cost covers its first opponent.
+    const extraPairingCount = rowCount * (match.sides.length - 2);
+    fillRatio += rowCount / MAX_CHUNK_ROWS + extraPairingCount / MAX_CHUNK_PAIRINGS;
     chunk.push(match);
     if (fillRatio >= 1) {
       yield chunk;

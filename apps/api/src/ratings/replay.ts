@@ -1,10 +1,10 @@
 import { sql } from "drizzle-orm";
 import { startStatement, type Transaction } from "../db/database";
-import { players, ratingChanges, type CompetitionRow } from "../db/schema";
+import { ratingChanges, type CompetitionRow } from "../db/schema";
 import { unnestRows } from "../db/unnest";
 import { toRowValue, type Position } from "./position";
 import { computeRatingChanges, RATING_CHANGE_KEYS, type RatingChange } from "./rating-changes";
-import { loadAffectedStandings, STANDING_KEYS, type Standings } from "./standings";
+import { loadAffectedStandings, unnestStandings, type Standings } from "./standings";
 
 /**
  * Rates every confirmed match from `start` on again, and stores the result. This is the only
@@ -53,8 +53,7 @@ async function storeRatingChanges(
 }
 
 async function storeStandings(transaction: Transaction, standings: Standings): Promise<void> {
-  const rows = [...standings].map(([id, standing]) => ({ id, ...standing }));
-  const { columnNames, source } = unnestRows(players, ["id", ...STANDING_KEYS], rows);
+  const { columnNames, source } = unnestStandings(standings);
   await transaction.execute(sql`
     update players
     set rating = standing.rating, rd = standing.rd, vol = standing.vol, played = standing.played,

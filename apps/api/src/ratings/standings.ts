@@ -2,6 +2,7 @@ import { createRatingSystem, type RatingConfig, type RatingState } from "@laurel
 import { and, eq, sql } from "drizzle-orm";
 import type { Transaction } from "../db/database";
 import { players, type CompetitionRow } from "../db/schema";
+import { unnestRows, type UnnestedRows } from "../db/unnest";
 import { toRowValue, type Position } from "./position";
 
 /** Everything about a player that a replay derives. */
@@ -17,7 +18,7 @@ export type Standing = RatingState & {
 /** Player id to standing. */
 export type Standings = Map<string, Standing>;
 
-export const STANDING_KEYS = [
+const STANDING_KEYS = [
   "rating",
   "rd",
   "vol",
@@ -31,6 +32,12 @@ export const STANDING_KEYS = [
 
 export function getInitialState(config: RatingConfig): RatingState {
   return createRatingSystem(config).initialState;
+}
+
+/** Passes `standings` to a statement as rows with the columns of `players`. */
+export function unnestStandings(standings: Standings): UnnestedRows {
+  const rows = [...standings].map(([id, standing]) => ({ id, ...standing }));
+  return unnestRows(players, ["id", ...STANDING_KEYS], rows);
 }
 
 /** Reads the standings just before `position`, with one index lookup per player. */

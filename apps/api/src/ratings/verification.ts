@@ -1,6 +1,6 @@
-import { count, eq, sql } from "drizzle-orm";
-import { getOnlyRow, withSnapshot, type Database, type Transaction } from "../db/database";
-import { competitions, players, ratingChanges, type CompetitionRow } from "../db/schema";
+import { eq, sql } from "drizzle-orm";
+import { withSnapshot, type Database, type Transaction } from "../db/database";
+import { competitions, ratingChanges, type CompetitionRow } from "../db/schema";
 import { unnestRows } from "../db/unnest";
 import { createNotFoundError } from "../errors";
 import { withCompetitionLock } from "./lock";
@@ -12,7 +12,7 @@ import {
   type RatingChange,
 } from "./rating-changes";
 import { replayRatings } from "./replay";
-import { loadAffectedStandings, STANDING_KEYS, type Standings } from "./standings";
+import { loadAffectedStandings, unnestStandings, type Standings } from "./standings";
 
 export type VerificationReport = {
   matchCount: number;
@@ -40,22 +40,16 @@ export function verifyRatings(
 
     let expectedRowCount = 0;
     const standings = await loadAffectedStandings(transaction, competition, HISTORY_START);
-    for await (const changes of computeRatingChanges(
-      transaction,
-      competition,
-      WHOLE_HISTORY,
-      standings,
-    )) {
+    const chunks = computeRatingChanges(transaction, competition, WHOLE_HISTORY, standings);
+    for await (const changes of chunks) {
       expectedRowCount += changes.length;
       recordDifferences(await compareRatingChanges(transaction, changes));
     }
     recordDifferences(await compareStandings(transaction, competitionId, standings));
 
-    const { rowCount } = getOnlyRow(
-      await transaction
-        .select({ rowCount: count() })
-        .from(ratingChanges)
-        .where(eq(ratingChanges.competitionId, competitionId)),
+    const rowCount = await transaction.$count(
+      ratingChanges,
+      eq(ratingChanges.competitionId, competitionId),
     );
     if (rowCount > expectedRowCount) {
       recordDifferences([`rating_changes has ${rowCount} rows, expected ${expectedRowCount}`]);
@@ -112,8 +106,7 @@ async function compareStandings(
   competitionId: string,
   standings: Standings,
 ): Promise<string[]> {
-  const expectedRows = [...standings].map(([id, standing]) => ({ id, ...standing }));
-  const { columnNames, source } = unnestRows(players, ["id", ...STANDING_KEYS], expectedRows);
+  const { columnNames, source } = unnestStandings(standings);
   const { rows } = await transaction.execute<{ id: string }>(sql`
     select * from ${source} as expected (${columnNames})
     except select ${columnNames} from players where competition_id = ${competitionId}`);

@@ -89,7 +89,7 @@ describe("a valid token", () => {
     });
   });
 
-  it("creates an account that no password opens", async () => {
+  it("creates an account that refuses a password sign-in", async () => {
     const { user } = await signInWithGoogle(await createIdToken());
 
     await expectError(anonymous.signIn(user.email, ""), 401, "invalid_credentials");
@@ -160,7 +160,7 @@ describe("linking to an account whose address was never proven", () => {
   });
 });
 
-it("does not blame the token when the key set is unavailable", async () => {
+it("answers 500, not 401, when the key set is unavailable", async () => {
   await expectError(
     signInWithGoogle(await createIdToken(), undefined, "/missing"),
     500,

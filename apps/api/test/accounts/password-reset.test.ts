@@ -149,7 +149,7 @@ describe("a code", () => {
     await expectValidCode(email, code);
   });
 
-  it("is spent by five wrong attempts, also simultaneous ones", async () => {
+  it("is invalidated by five wrong attempts, also simultaneous ones", async () => {
     const { email } = await createAccount();
     const code = await requestResetCode(email);
 

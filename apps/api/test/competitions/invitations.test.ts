@@ -174,12 +174,12 @@ describe("accepting", () => {
 
   it("links only one of two users who race for one player", async () => {
     const { owner, a, invitee, invitationId } = await createInvitation();
-    const rival = await createAccount();
-    const rivalInvitation = await owner.inviteUser(rival.email, a);
+    const otherInvitee = await createAccount();
+    const otherInvitation = await owner.inviteUser(otherInvitee.email, a);
 
     const results = await Promise.allSettled([
       invitee.client.closeInvitation(invitationId, "accept"),
-      rival.client.closeInvitation(rivalInvitation.id, "accept"),
+      otherInvitee.client.closeInvitation(otherInvitation.id, "accept"),
     ]);
 
     expect(results.filter(({ status }) => status === "rejected")).toMatchObject([

@@ -35,8 +35,9 @@ describe("each caller gets the status of the table", () => {
       const response = await sendRouteRequest(fixture.clients[caller], request);
       statuses[caller] = response.status;
       // A successful write in the competition would change what the next caller may do.
-      if (response.ok && operation.method !== "get" && operation.path.includes("{"))
+      if (response.ok && operation.method !== "get" && operation.path.includes("{")) {
         fixture = undefined;
+      }
     }
 
     const expectedStatuses = ROUTE_TABLE[operation.operationId]?.statuses;

@@ -56,7 +56,7 @@ function replaceAtPath(root: unknown, [key, ...rest]: string[], value: unknown):
   return copy;
 }
 
-/** The input is either acceptable, or refused with a status that blames the request. */
+/** The input is either acceptable, or refused with a client error status. */
 function expectNoServerError(response: supertest.Response, description: string): void {
   if (response.ok) return;
   const { code, fieldErrors } = response.body as ErrorBody;
@@ -80,8 +80,9 @@ describe.each(listOperationsWith("body"))("the body of $operationId", (operation
 
         expectNoServerError(response, `${path.join(".")} = ${JSON.stringify(value)?.slice(0, 40)}`);
         // A match is voided once, so further requests would not reach the database's checks.
-        if (response.ok && operation.path.includes("{matchId}"))
+        if (response.ok && operation.path.includes("{matchId}")) {
           fixture = await createRouteFixture();
+        }
       }
     }
   });

@@ -55,7 +55,7 @@ it("limits a body to 100 kB", async () => {
   await expectError(owner.submitMatch(body), 413, "body_too_large");
 });
 
-it("refuses a batch of countless empty items without listing an error for each", async () => {
+it("refuses a batch of 500,000 empty items without listing an error for each", async () => {
   const { owner } = await createLeague();
   const matches = Array.from({ length: 500_000 }, () => ({}));
 

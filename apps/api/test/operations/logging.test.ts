@@ -35,8 +35,9 @@ it("logs JSON lines without tokens, passwords or reset codes", async () => {
   expect(entries).toContainEqual(
     expect.objectContaining({ req: { method: "GET", path: "/v1/me" }, res: { statusCode: 200 } }),
   );
-  for (const secret of [token, session.token, PASSWORD, code])
+  for (const secret of [token, session.token, PASSWORD, code]) {
     expect(server.getOutput()).not.toContain(secret);
+  }
 });
 
 it("logs a failed query's cause without its parameters or row", async () => {

@@ -4,17 +4,10 @@ import { getMembership } from "../../src/competitions/membership";
 import { correctMatch } from "../../src/matches/submission";
 import { expectError, expectFreshReplay, getDerivedState } from "../support/assertions";
 import { ResponseError } from "../support/client";
-import {
-  addAdmin,
-  addMember,
-  addPlayers,
-  createCompetition,
-  createLeague,
-  type League,
-} from "../support/factories";
+import { addAdmin, createLeague, type League } from "../support/factories";
 import { createWin } from "../support/match-inputs";
 import { startServerProcess } from "../support/processes";
-import { applyRandomOperation, type History } from "../support/random-operations";
+import { applyRandomOperation, createEmptyHistory } from "../support/random-operations";
 import { pauseReplays } from "../support/replay-pause";
 import { context, pool } from "../support/server";
 
@@ -67,20 +60,8 @@ it("accepts 20 simultaneous appends without a 409", async () => {
 });
 
 it("equals a fresh replay after 20 clients mix operations on two server processes", async () => {
-  const owner = await createCompetition({
-    system: "glicko2",
-    mode: "team",
-    reportingPolicy: "approval",
-  });
-  const member = await addMember(owner);
-  const history: History = {
-    owner,
-    member,
-    playerIds: await addPlayers(owner, 8),
-    confirmedIds: [],
-    pendingIds: [],
-    acknowledgedIds: [],
-  };
+  const history = await createEmptyHistory("glicko2");
+  const { owner, member } = history;
   const servers = await Promise.all([startServerProcess(), startServerProcess()]);
 
   async function runClient(clientIndex: number): Promise<void> {

@@ -8,9 +8,9 @@ import {
 import { describe, expect, it } from "vitest";
 import { createRandom } from "../../dev/random";
 import { expectFreshReplay } from "../support/assertions";
-import { addMember, addPlayers, createCompetition, createLeague } from "../support/factories";
+import { addPlayers, createCompetition, createLeague } from "../support/factories";
 import { createRandomMatch, getDayTime } from "../support/match-inputs";
-import { applyRandomOperation } from "../support/random-operations";
+import { applyRandomOperation, createEmptyHistory } from "../support/random-operations";
 import type { MatchInput } from "../support/types";
 
 /** Rates `inputs` in memory, by played time and then in array order. */
@@ -64,20 +64,11 @@ describe.each(SYSTEMS)("under %s", (system) => {
     "equals a fresh competition after random operations from seed %d",
     async (seed) => {
       const random = createRandom(seed);
-      const owner = await createCompetition({ system, mode: "team", reportingPolicy: "approval" });
-      const member = await addMember(owner);
-      const history = {
-        owner,
-        member,
-        playerIds: await addPlayers(owner, 8),
-        confirmedIds: [],
-        pendingIds: [],
-        acknowledgedIds: [],
-      };
+      const history = await createEmptyHistory(system);
 
       for (let index = 0; index < 60; index++) await applyRandomOperation(history, random);
 
-      await expectFreshReplay(owner);
+      await expectFreshReplay(history.owner);
     },
   );
 

@@ -2,7 +2,7 @@ import pg from "pg";
 import { pool } from "./server";
 
 /** Every row of every table as JSON text, by table name. */
-export async function dumpTables(): Promise<Record<string, string[]>> {
+async function dumpTables(): Promise<Record<string, string[]>> {
   const { rows: tables } = await pool.query<{ name: string }>(
     "select tablename as name from pg_tables where schemaname = 'public'",
   );

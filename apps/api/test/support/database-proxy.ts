@@ -25,11 +25,15 @@ export async function startDatabaseProxy(): Promise<DatabaseProxy> {
     for (const socket of sockets) socket.destroy();
   }
 
+  function endOutage(): void {
+    isAvailable = true;
+  }
+
   onTestFinished(() => {
     startOutage();
     server.close();
   });
   const proxyUrl = new URL(databaseUrl);
   proxyUrl.host = new URL(getServerUrl(server)).host;
-  return { databaseUrl: proxyUrl.href, startOutage, endOutage: () => void (isAvailable = true) };
+  return { databaseUrl: proxyUrl.href, startOutage, endOutage };
 }

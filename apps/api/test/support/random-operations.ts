@@ -1,5 +1,7 @@
+import type { SystemName } from "@laurel/core";
 import type { Random } from "../../dev/random";
 import type { CompetitionClient } from "./competition-client";
+import { addMember, addPlayers, createCompetition } from "./factories";
 import { createRandomMatch } from "./match-inputs";
 
 /** A team competition under the approval policy, and the match ids that the server has returned. */
@@ -12,6 +14,18 @@ export type History = {
   pendingIds: string[];
   acknowledgedIds: string[];
 };
+
+export async function createEmptyHistory(system: SystemName): Promise<History> {
+  const owner = await createCompetition({ system, mode: "team", reportingPolicy: "approval" });
+  return {
+    owner,
+    member: await addMember(owner),
+    playerIds: await addPlayers(owner, 8),
+    confirmedIds: [],
+    pendingIds: [],
+    acknowledgedIds: [],
+  };
+}
 
 /** Appends, back-dates, reports, approves, voids or corrects a match. */
 export async function applyRandomOperation(history: History, random: Random): Promise<void> {

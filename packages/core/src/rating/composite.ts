@@ -6,6 +6,7 @@ export function toCompetitor({ rating, rd, vol }: RatingState): Competitor {
 
 /** A team has the mean rating and the root-mean-square RD and volatility of its members. */
 export function createComposite(members: readonly Competitor[]): Competitor {
+  // rateMatch recognizes a lone member by identity, and then computes one update instead of two.
   if (members.length === 1) return members[0]!;
   return {
     rating: getMean(members.map(({ rating }) => rating)),
