@@ -12,6 +12,7 @@ test("settings", async ({ page, names }) => {
   await expect(page.getByRole("button", { name: /^Restore,/ })).toBeVisible();
   await captureScreen(page, "settings-archived");
 
+  await expect(page.getByText("Archived", { exact: true })).not.toBeInViewport();
   await goOffline(page);
   await captureScreen(page, "settings-offline");
 });
