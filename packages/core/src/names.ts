@@ -7,6 +7,19 @@ const SUGGESTED_USERNAME_LENGTH = 20;
 // carries. The zero-width joiners stay, because emoji and some scripts need them.
 const INVISIBLE_CHARACTER_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069]/g;
 
+// Latin letters that Unicode does not decompose into a base letter and an accent.
+const ASCII_SPELLINGS: Record<string, string> = {
+  æ: "ae",
+  ð: "d",
+  đ: "d",
+  ı: "i",
+  ł: "l",
+  ø: "o",
+  œ: "oe",
+  ß: "ss",
+  þ: "th",
+};
+
 export const DELETED_PLAYER_NAME = "Deleted player";
 
 /** Matches a username after it has been trimmed and lower-cased. */
@@ -35,7 +48,7 @@ export function suggestUsername(displayName: string): string {
     .normalize("NFKD")
     .toLowerCase()
     .split(/\s+/)
-    .map((word) => word.replace(/[^a-z0-9]/g, ""));
+    .map((word) => word.replace(/[^a-z0-9]/g, (character) => ASCII_SPELLINGS[character] ?? ""));
   const candidates = [words[0] ?? "", words.join("")];
   const username = candidates.find((candidate) => candidate.length >= LIMITS.usernameMinLength);
   return username?.slice(0, SUGGESTED_USERNAME_LENGTH) ?? "player";

@@ -46,6 +46,9 @@ it("accepts a username with spaces, capitals and a leading @", () => {
 it.each([
   ["Tomás Reyes", "tomas"],
   ["Jo Li", "joli"],
+  ["Søren", "soren"],
+  ["Łukasz", "lukasz"],
+  ["Strauß", "strauss"],
   ["山田太郎", "player"],
 ])("suggests for %j the username %j", (displayName, expected) => {
   expect(suggestUsername(displayName)).toBe(expected);
