@@ -58,13 +58,16 @@ async function findNameHolder(
   name: string,
   ignoredPlayerId?: string,
 ): Promise<{ id: string; name: string; active: boolean } | undefined> {
+  const { nameKey } = getNameColumns(name);
+  if (nameKey === null) return undefined;
+
   const [holder] = await transaction
     .select({ id: players.id, name: players.name, active: players.active })
     .from(players)
     .where(
       and(
         eq(players.competitionId, competitionId),
-        eq(players.nameKey, getNameKey(name)),
+        eq(players.nameKey, nameKey),
         ignoredPlayerId ? ne(players.id, ignoredPlayerId) : undefined,
       ),
     );

@@ -84,6 +84,14 @@ describe("renaming", () => {
   });
 });
 
+it("updates a Deleted player while another player has that name in lower case", async () => {
+  const owner = await createCompetition();
+  const { id } = await owner.addPlayer("Deleted player");
+  await owner.addPlayer("deleted player");
+
+  expect(await owner.updatePlayer(id, { active: false })).toMatchObject({ active: false });
+});
+
 describe("roles", () => {
   it("let an admin promote a member", async () => {
     const owner = await createCompetition();
