@@ -17,6 +17,10 @@ test("matches, as an admin", async ({ page, names }) => {
   await expect(getButton(page, "Approve")).toBeVisible();
   await captureScreen(page, "matches");
 
+  await goOffline(page);
+  await captureScreen(page, "matches-offline");
+  await page.context().setOffline(false);
+
   await getButton(page, "Reject").click();
   await captureScreen(page, "matches-reject");
   await getButton(page, "Keep it").click();
@@ -31,10 +35,6 @@ test("matches, as an admin", async ({ page, names }) => {
   await getButton(page, "Retry").click();
   await expect(page.getByText("All caught up")).toBeVisible();
   await captureScreen(page, "matches-pending-empty");
-
-  await getButton(page, "Show all matches").click();
-  await goOffline(page);
-  await captureScreen(page, "matches-offline");
 });
 
 test("matches, as a member, with teams and many sides", async ({ page, names }) => {

@@ -91,6 +91,16 @@ describe("the preview", () => {
     expect(await screen.findByText(/^Jonas Weber entered the same result/)).toBeOnTheScreen();
   });
 
+  it("follows a result that is saved while it is open", async () => {
+    const { owner, competition, ada, ben } = await openPreview();
+
+    await submitWin(owner, competition, ada.id, ben.id);
+
+    expect(
+      await screen.findByLabelText(/^Ada, 1516 to 1531/, {}, { timeout: 30_000 }),
+    ).toBeOnTheScreen();
+  });
+
   it("cannot be confirmed until it has loaded", async () => {
     await openForm(await createLadder());
     await chooseWin("Ada", "Ben");

@@ -27,7 +27,7 @@ export function MatchGate({ matchId, header, skeleton, children }: MatchGateProp
       {isGone ? (
         <GoneState
           title="This match isn’t here"
-          message="The link is wrong, or its competition was deleted."
+          message="The link may be wrong, or the competition that it belonged to was deleted."
         />
       ) : (
         <QueryFallback query={query} skeleton={skeleton} />

@@ -38,7 +38,9 @@ export function collapseParticipants(
   if (participants.length <= maxExpandedCount) return participants;
 
   const leaders = participants.slice(0, collapsedCount);
-  const focused = participants.slice(collapsedCount).find((p) => p.playerId === focusPlayerId);
+  const focused = participants
+    .slice(collapsedCount)
+    .find(({ playerId }) => playerId === focusPlayerId);
   return focused ? [...leaders, { ...focused, isFirstOfSide: true }] : leaders;
 }
 

@@ -18,7 +18,9 @@ export function useRoster(
   original: Match | undefined,
 ): Roster {
   return useMemo(() => {
-    const originalIds = new Set(original && listParticipants(original).map((p) => p.playerId));
+    const originalIds = new Set(
+      original && listParticipants(original).map(({ playerId }) => playerId),
+    );
     const eligiblePlayers = sortByRecency(
       players.filter(({ id, active }) => active || originalIds.has(id)),
       ownPlayerId,

@@ -13,7 +13,7 @@ function getNextStep(competition: Competition): string {
     return "Results appear here as soon as an admin enters them.";
   }
   if (needsPlayers(competition)) return "Add the people you play with, then enter a result.";
-  return "Play a game and enter the result. The ratings follow.";
+  return "Play a game and enter the result. Laurel works out the ratings from there.";
 }
 
 export function NoMatches({ competition }: { competition: Competition }): ReactElement {

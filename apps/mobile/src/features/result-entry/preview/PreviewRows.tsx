@@ -6,9 +6,11 @@ import { PlacementLabel } from "@/features/matches/PlacementLabel";
 import { formatRd } from "@/format/numbers";
 import { joinDetails } from "@/format/text";
 import { RatingChangeRow } from "@/ui/RatingChangeRow";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 import type { PreviewSide } from "./computePreview";
 
 export function PreviewRows({ sides }: { sides: PreviewSide[] }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View>
       {sortByPlacement(sides).flatMap(({ placement, members }) =>
@@ -19,7 +21,7 @@ export function PreviewRows({ sides }: { sides: PreviewSide[] }): ReactElement {
             name={name}
             detail={joinDetails(
               formatRankChange(rankBefore, rankAfter),
-              after.rd !== null && formatRd(after.rd),
+              !isNarrow && after.rd !== null && formatRd(after.rd),
             )}
             before={before.rating}
             after={after.rating}

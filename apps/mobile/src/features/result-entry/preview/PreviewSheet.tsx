@@ -20,6 +20,7 @@ import { PreviewPanel } from "./PreviewPanel";
 import { PreviewRows } from "./PreviewRows";
 
 const maxSkeletonRowCount = 6;
+const refetchIntervalMs = 5000;
 
 type PreviewSheetProps = {
   competition: Competition;
@@ -51,6 +52,9 @@ export function PreviewSheet({
       return fetchPreviewData(competition.id, match, original);
     },
     gcTime: 0,
+    // The opponent may be entering the same result at this moment.
+    refetchInterval: ({ state }) =>
+      state.data && !saver.isSaving && !saver.error ? refetchIntervalMs : false,
   });
   const previewData = data === "alreadySaved" ? undefined : data;
 
@@ -80,7 +84,8 @@ export function PreviewSheet({
     }
     if (!isOnline) return <Notice message="The preview loads when you are back online." />;
     if (error && !isFetching) {
-      return <Notice tone="error" message={error.message} onRetry={() => void refetch()} />;
+      const message = `The preview didn’t load. ${error.message}`;
+      return <Notice tone="error" message={message} onRetry={() => void refetch()} />;
     }
     const rowCount = Math.min(getParticipantIds(match).length, maxSkeletonRowCount);
     return (
