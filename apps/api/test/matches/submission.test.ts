@@ -181,6 +181,16 @@ describe("an invalid match", () => {
     expect(await owner.listMatches()).toEqual([]);
   });
 
+  it("is refused for a misspelled key", async () => {
+    const { owner, a, b } = await createLeague();
+    const input = { ...createWin(a, b), played_at: "2020-01-01T12:00:00Z" };
+
+    await expect(owner.submitMatch(input)).rejects.toMatchObject({
+      status: 422,
+      body: { message: 'Unrecognized key: "played_at"' },
+    });
+  });
+
   it("is refused for an unknown player", async () => {
     const { owner, a } = await createLeague();
 

@@ -14,15 +14,16 @@ export const matchStatusSchema = z.enum(matchStatus.enumValues).meta({ id: "Matc
 export const voidReasonSchema = createLineSchema(LIMITS.voidReasonLength, "Give a reason");
 
 // Only the shape: core's validateMatch holds the rules, which the app applies too.
+// Strict, because a misspelled optional key such as "played_at" would silently change the ratings.
 export const matchInputSchema = z
-  .object({
+  .strictObject({
     id: idSchema.optional().describe("Chosen by the client, so that a retry counts once."),
     playedAt: instantInputSchema
       .optional()
       .describe("Defaults to the server's current time; in a correction, to the original's."),
     scoreOrder: scoreOrderSchema.optional(),
     sides: z.array(
-      z.object({
+      z.strictObject({
         playerIds: z.array(idSchema),
         placement: z.number("Enter the placement as a number").optional(),
         score: z.number("Enter the score as a number").optional(),
