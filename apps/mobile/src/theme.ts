@@ -7,7 +7,7 @@ import { createContext, use } from "react";
 import { StyleSheet, useColorScheme, type TextStyle } from "react-native";
 
 // Every text colour has a contrast of at least 4.8:1 on background and on accentBackground.
-const lightColors = {
+const LIGHT_COLORS = {
   background: "#F7F5EF",
   surface: "#FFFEFB",
   text: "#191B21",
@@ -29,11 +29,11 @@ const lightColors = {
   switchThumb: "#FFFEFB",
 };
 
-export type Colors = typeof lightColors;
+export type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
 export type ColorScheme = "light" | "dark";
 
-const darkColors: Colors = {
+const DARK_COLORS: Colors = {
   background: "#0E1420",
   surface: "#161E2F",
   text: "#F1EEE5",
@@ -55,7 +55,7 @@ const darkColors: Colors = {
   switchThumb: "#F1EEE5",
 };
 
-const colorsByScheme = { light: lightColors, dark: darkColors };
+const COLORS_BY_SCHEME = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 export const fontAssets = {
   Marcellus_400Regular,
@@ -117,7 +117,7 @@ export function useActiveColorScheme(): ColorScheme {
 }
 
 export function useColors(): Colors {
-  return colorsByScheme[useActiveColorScheme()];
+  return COLORS_BY_SCHEME[useActiveColorScheme()];
 }
 
 /** Builds one StyleSheet per colour scheme and returns a hook that selects the active one. */
@@ -125,8 +125,8 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   defineStyles: (colors: Colors) => Styles,
 ): () => Styles {
   const stylesByScheme = {
-    light: StyleSheet.create(defineStyles(lightColors)),
-    dark: StyleSheet.create(defineStyles(darkColors)),
+    light: StyleSheet.create(defineStyles(LIGHT_COLORS)),
+    dark: StyleSheet.create(defineStyles(DARK_COLORS)),
   };
   return function useStyles() {
     return stylesByScheme[useActiveColorScheme()];

@@ -1,8 +1,8 @@
-const minusSign = "\u2212";
+const MINUS_SIGN = "\u2212";
 
 /** Formats a score or parameter as entered, with a true minus sign. */
 export function formatNumber(value: number): string {
-  return String(value).replace("-", minusSign);
+  return String(value).replace("-", MINUS_SIGN);
 }
 
 export function formatRating(rating: number): string {
@@ -41,7 +41,7 @@ export function formatCount(count: number, singular: string, plural = `${singula
 
 /** Parses a decimal with a point or a comma. Returns null unless the whole text is a number. */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace(",", ".").replace(minusSign, "-");
+  const normalizedText = text.trim().replace(",", ".").replace(MINUS_SIGN, "-");
   return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(normalizedText) ? Number(normalizedText) : null;
 }
 

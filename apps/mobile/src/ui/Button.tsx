@@ -7,7 +7,7 @@ import { Icon } from "./Icon";
 import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
-const contentColors = {
+const CONTENT_COLORS = {
   primary: "onPrimary",
   secondary: "text",
   accent: "accentText",
@@ -19,7 +19,7 @@ const contentColors = {
 export type ButtonProps = {
   label: string;
   onPress: () => void;
-  variant?: keyof typeof contentColors;
+  variant?: keyof typeof CONTENT_COLORS;
   icon?: LucideIcon;
   isCompact?: boolean;
   isDisabled?: boolean;
@@ -47,7 +47,7 @@ export function Button({
   const isOnline = useIsOnline();
   const isUnavailable = isDisabled || (requiresConnection && !isOnline);
   const isFilled = variant === "primary" || variant === "danger";
-  const color = isUnavailable && isFilled ? "textMuted" : contentColors[variant];
+  const color = isUnavailable && isFilled ? "textMuted" : CONTENT_COLORS[variant];
 
   return (
     <Pressable

@@ -3,14 +3,14 @@ import { View } from "react-native";
 import { createThemedStyles, radii, type ColorName } from "@/theme";
 import { Text } from "./Text";
 
-const textColors = {
+const TEXT_COLORS = {
   neutral: "textMuted",
   accent: "accentText",
   positive: "positive",
   negative: "negative",
 } satisfies Record<string, ColorName>;
 
-export type ChipTone = keyof typeof textColors;
+export type ChipTone = keyof typeof TEXT_COLORS;
 
 type ChipProps = { label: string; tone?: ChipTone };
 
@@ -19,7 +19,7 @@ export function Chip({ label, tone = "neutral" }: ChipProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={[styles.chip, styles[tone]]}>
-      <Text variant="label" color={textColors[tone]} numberOfLines={1} style={styles.label}>
+      <Text variant="label" color={TEXT_COLORS[tone]} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -8,7 +8,7 @@ import { createThemedStyles, spacing } from "@/theme";
 import { useRefreshControl } from "./useRefreshControl";
 
 // Keeps the focused field and its error clear of the footer, which sits on top of the keyboard.
-const keyboardClearance = 128;
+const KEYBOARD_CLEARANCE = 128;
 
 type ScrollContentProps = {
   ref?: Ref<KeyboardAwareScrollViewRef>;
@@ -32,7 +32,7 @@ export function ScrollContent({
       <KeyboardAwareScrollView
         ref={ref}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
-        bottomOffset={keyboardClearance}
+        bottomOffset={KEYBOARD_CLEARANCE}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}

@@ -21,7 +21,7 @@ import { createThemedStyles, radii, spacing } from "@/theme";
 import { OpenSheetCountContext } from "./SheetProvider";
 import { SheetStateContext } from "./TextInput";
 
-const fullHeightSnapPoints = ["100%"];
+const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
 type SheetFrameProps = {
   onClose: () => void;
@@ -78,7 +78,7 @@ export function SheetFrame({
       onChange={(index) => setHasOpened(index >= 0)}
       animationConfigs={animationConfigs}
       stackBehavior="push"
-      snapPoints={isFullHeight ? fullHeightSnapPoints : undefined}
+      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
       enableDynamicSizing={!isFullHeight}
       enablePanDownToClose={isDismissible}
       topInset={insets.top + spacing.md}

@@ -5,8 +5,8 @@ import { createThemedStyles, radii, sizes, spacing } from "@/theme";
 import { Pressable } from "./Pressable";
 import { Text } from "./Text";
 
-const thumbSize = 22;
-const thumbTravel = 16;
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 16;
 
 type SwitchProps = {
   label: string;
@@ -19,7 +19,7 @@ type SwitchProps = {
 export function Switch({ label, value, onChange, description }: SwitchProps): ReactElement {
   const styles = useStyles();
   const thumbPosition = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? thumbTravel : 0, { duration: 160 }) }],
+    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 160 }) }],
   }));
 
   return (
@@ -62,9 +62,9 @@ const useStyles = createThemedStyles((colors) => ({
   track: { padding: 2, borderRadius: radii.full, backgroundColor: colors.border },
   activeTrack: { backgroundColor: colors.accent },
   thumb: {
-    width: thumbSize,
-    height: thumbSize,
-    marginRight: thumbTravel,
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginRight: THUMB_TRAVEL,
     borderRadius: radii.full,
     backgroundColor: colors.switchThumb,
   },

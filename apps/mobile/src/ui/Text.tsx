@@ -9,7 +9,7 @@ export type TextProps = NativeTextProps & {
 };
 
 // Sentences scale to 200%. Headings and the figures in columns scale less, so that rows still fit.
-const maxFontScales: Partial<Record<TextVariant, number>> = {
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.5,
   name: 1.7,
@@ -32,7 +32,7 @@ export function Text({
   const colors = useColors();
   return (
     <NativeText
-      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant] ?? 2}
       style={[textVariants[variant], { color: colors[color], textAlign: align }, style]}
       {...props}
     />

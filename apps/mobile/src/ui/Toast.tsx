@@ -39,7 +39,7 @@ function ToastCard({ message, isError = false, onRetry }: ToastCardProps): React
   );
 }
 
-const toastConfig: ToastConfig = {
+const TOAST_CONFIG: ToastConfig = {
   success: ({ text1 }) => <ToastCard message={text1} />,
   error: ({ text1, props }: ToastConfigParams<Pick<ToastCardProps, "onRetry">>) => (
     <ToastCard message={text1} isError onRetry={props.onRetry} />
@@ -49,7 +49,7 @@ const toastConfig: ToastConfig = {
 /** Render once, after the root navigator. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + spacing.xs} />;
 }
 
 export function showSuccessToast(message: string): void {

@@ -6,11 +6,11 @@ import { useColors } from "@/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 
-const stemPath = "M54 86.8A37 37 0 0 1 26.2 21.7";
-const leafPath = "M0 0C-4.2-4-3.6-10.5 0-15C3.6-10.5 4.2-4 0 0Z";
+const STEM_PATH = "M54 86.8A37 37 0 0 1 26.2 21.7";
+const LEAF_PATH = "M0 0C-4.2-4-3.6-10.5 0-15C3.6-10.5 4.2-4 0 0Z";
 
 // The left branch in a 100 × 100 view box: seven pairs of leaves along the stem, then the tip.
-const leafTransforms = [
+const LEAF_TRANSFORMS = [
   ...Array.from({ length: 7 }, (_, index) => {
     const angle = 104 + 19 * index;
     const x = 50 + 37 * Math.cos((angle * Math.PI) / 180);
@@ -35,9 +35,9 @@ export function Wreath({ size, symbol, icon }: WreathProps): ReactElement {
   const { accent } = useColors();
   const branch = (
     <>
-      <Path d={stemPath} fill="none" stroke={accent} strokeWidth={1.1} strokeLinecap="round" />
-      {leafTransforms.map((transform) => (
-        <Path key={transform} d={leafPath} fill={accent} transform={transform} />
+      <Path d={STEM_PATH} fill="none" stroke={accent} strokeWidth={1.1} strokeLinecap="round" />
+      {LEAF_TRANSFORMS.map((transform) => (
+        <Path key={transform} d={LEAF_PATH} fill={accent} transform={transform} />
       ))}
     </>
   );

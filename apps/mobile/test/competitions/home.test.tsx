@@ -14,7 +14,7 @@ import { pullToRefresh } from "../support/pullToRefresh";
 import { renderApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";
 
-const listPath = "/v1/competitions$";
+const LIST_PATH = "/v1/competitions$";
 
 describe("Competitions", () => {
   it("reads a competition as one sentence with the user's standing", async () => {
@@ -83,7 +83,7 @@ describe("Competitions", () => {
 
   it("shows a skeleton while loading", async () => {
     const user = await createUser();
-    await setFault({ kind: "delay", path: listPath, delayMs: 2000 });
+    await setFault({ kind: "delay", path: LIST_PATH, delayMs: 2000 });
 
     await renderApp(user);
 
@@ -92,7 +92,7 @@ describe("Competitions", () => {
 
   it("loads after Retry", async () => {
     const { owner } = await createLadder();
-    await setFault({ kind: "500", path: listPath });
+    await setFault({ kind: "500", path: LIST_PATH });
     await renderApp(owner);
     await screen.findByText("Something went wrong on our side.");
     await clearFault();
@@ -117,7 +117,7 @@ describe("Competitions", () => {
     const { owner } = await createLadder();
     await renderApp(owner);
     await screen.findByText("Office Table Tennis");
-    await setFault({ kind: "500", path: listPath });
+    await setFault({ kind: "500", path: LIST_PATH });
 
     await pullToRefresh();
 

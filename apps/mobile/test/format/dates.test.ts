@@ -6,7 +6,7 @@ import {
 } from "@/format/dates";
 
 // An ISO string without an offset is local time, so these hold in every time zone.
-const now = new Date("2027-01-11T00:10");
+const NOW = new Date("2027-01-11T00:10");
 
 describe("formatDayHeading", () => {
   it.each([
@@ -15,7 +15,7 @@ describe("formatDayHeading", () => {
     ["2027-01-08T17:30", "Friday 8 January"],
     ["2026-12-31T12:00", "Thursday 31 December 2026"],
   ])("formats %s as %s", (instant, expected) => {
-    expect(formatDayHeading(instant, now)).toBe(expected);
+    expect(formatDayHeading(instant, NOW)).toBe(expected);
   });
 });
 
@@ -27,13 +27,13 @@ describe("formatRelativeDay", () => {
     ["2027-01-04T12:00", "4 Jan"],
     ["2026-12-18T12:00", "18 Dec 2026"],
   ])("formats %s as %s", (instant, expected) => {
-    expect(formatRelativeDay(instant, now)).toBe(expected);
+    expect(formatRelativeDay(instant, NOW)).toBe(expected);
   });
 });
 
 describe("formatDateTime", () => {
   it("starts with a capital", () => {
-    expect(formatDateTime("2027-01-10T09:05", now)).toBe("Yesterday 09:05");
+    expect(formatDateTime("2027-01-10T09:05", NOW)).toBe("Yesterday 09:05");
   });
 });
 

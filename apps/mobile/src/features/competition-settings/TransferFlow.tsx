@@ -5,7 +5,7 @@ import { listPlayersOptions } from "@/api/generated/@tanstack/react-query.gen";
 import { transferOwnership } from "@/api/generated/sdk.gen";
 import type { Competition, Player } from "@/api/generated/types.gen";
 import { useStoreCompetition } from "@/features/competitions/form/useStoreCompetition";
-import { roleLabels } from "@/features/competitions/labels";
+import { ROLE_LABELS } from "@/features/competitions/labels";
 import { ChoosePlayerSheet } from "@/features/players/ChoosePlayerSheet";
 import { joinDetails } from "@/format/text";
 import { Button } from "@/ui/Button";
@@ -76,7 +76,7 @@ export function TransferFlow({ competition, onClose }: TransferFlowProps): React
       title="Choose the new owner"
       message="You stay on as an admin."
       players={candidates}
-      describePlayer={({ role, username }) => joinDetails(roleLabels[role], `@${username}`)}
+      describePlayer={({ role, username }) => joinDetails(ROLE_LABELS[role], `@${username}`)}
       onSelect={setSuccessor}
       onClose={onClose}
     />

@@ -1,12 +1,12 @@
 import type { Role, SystemName } from "@laurel/core";
 
-export const systemLabels: Record<SystemName, string> = {
+export const SYSTEM_LABELS: Record<SystemName, string> = {
   elo: "Elo",
   glicko1: "Glicko-1",
   glicko2: "Glicko-2",
 };
 
-export const roleLabels: Record<Role, string> = {
+export const ROLE_LABELS: Record<Role, string> = {
   owner: "Owner",
   admin: "Admin",
   member: "Member",

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Invitation } from "@/api/generated/types.gen";
-import { systemLabels } from "@/features/competitions/labels";
+import { SYSTEM_LABELS } from "@/features/competitions/labels";
 import { formatRelativeDay } from "@/format/dates";
 import { formatCount, formatRating } from "@/format/numbers";
 import { joinDetails } from "@/format/text";
@@ -24,7 +24,7 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
         <Text variant="heading">{competition.name}</Text>
         <Text variant="meta" color="textMuted">
           {joinDetails(
-            systemLabels[competition.system],
+            SYSTEM_LABELS[competition.system],
             competition.mode === "team" && "teams",
             `@${inviter.username}`,
             formatRelativeDay(createdAt),

@@ -20,7 +20,7 @@ import { LeaderPanel } from "./LeaderPanel";
 import { RdSheet } from "./RdSheet";
 import { usePinnedRow } from "./usePinnedRow";
 
-const rowTransition = LinearTransition.duration(350);
+const ROW_TRANSITION = LinearTransition.duration(350);
 
 type LeaderboardProps = {
   competition: Competition;
@@ -64,7 +64,7 @@ export function Leaderboard({
         data={rows}
         keyExtractor={({ playerId }) => playerId}
         renderItem={({ item }) => <LeaderboardRow {...getEntryProps(item)} />}
-        itemLayoutAnimation={rowTransition}
+        itemLayoutAnimation={ROW_TRANSITION}
         windowSize={7}
         {...listProps}
         refreshControl={refreshControl}

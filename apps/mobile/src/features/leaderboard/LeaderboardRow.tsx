@@ -12,7 +12,7 @@ import { useIsNarrow } from "@/ui/useIsNarrow";
 import { describeEntry, formatLastPlayed } from "./entryTexts";
 import { RdTarget } from "./RdTarget";
 
-const podiumSize = 3;
+const PODIUM_SIZE = 3;
 
 export type EntryProps = {
   entry: LeaderboardEntry;
@@ -37,7 +37,7 @@ export function LeaderboardRow({ entry, isOwn, onOpen, onExplainRd }: EntryProps
     >
       <Text
         variant="delta"
-        color={rank !== null && rank <= podiumSize ? "accentText" : "textMuted"}
+        color={rank !== null && rank <= PODIUM_SIZE ? "accentText" : "textMuted"}
         style={styles.rank}
       >
         {rank ?? "–"}

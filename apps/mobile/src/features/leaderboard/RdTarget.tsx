@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { Pressable } from "@/ui/Pressable";
 
-const hitSlop = { top: 12, bottom: 14, left: 8, right: 16 };
+const HIT_SLOP = { top: 12, bottom: 14, left: 8, right: 16 };
 
 type RdTargetProps = { onPress: () => void; children: ReactNode };
 
@@ -11,7 +11,7 @@ type RdTargetProps = { onPress: () => void; children: ReactNode };
  */
 export function RdTarget({ onPress, children }: RdTargetProps): ReactElement {
   return (
-    <Pressable role="none" accessible={false} tabIndex={-1} hitSlop={hitSlop} onPress={onPress}>
+    <Pressable role="none" accessible={false} tabIndex={-1} hitSlop={HIT_SLOP} onPress={onPress}>
       {children}
     </Pressable>
   );

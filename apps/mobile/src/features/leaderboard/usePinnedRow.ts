@@ -3,7 +3,7 @@ import type { FlatListProps, ViewToken } from "react-native";
 import type { LeaderboardEntry } from "@/api/generated/types.gen";
 import { useIsNarrow } from "@/ui/useIsNarrow";
 
-const viewabilityConfig = { itemVisiblePercentThreshold: 90 };
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 90 };
 
 type PinnedRow = {
   /** The ranked entry of `playerId` while its row is below the viewport. */
@@ -27,6 +27,6 @@ export function usePinnedRow(rows: LeaderboardEntry[], playerId: string): Pinned
 
   return {
     pinnedEntry: !isNarrow && index > lastVisibleIndex ? rows[index] : undefined,
-    listProps: { viewabilityConfig, onViewableItemsChanged },
+    listProps: { viewabilityConfig: VIEWABILITY_CONFIG, onViewableItemsChanged },
   };
 }

@@ -2,7 +2,7 @@ import { router } from "expo-router";
 import Ellipsis from "lucide-react-native/icons/ellipsis";
 import type { ReactElement } from "react";
 import type { Competition } from "@/api/generated/types.gen";
-import { roleLabels } from "@/features/competitions/labels";
+import { ROLE_LABELS } from "@/features/competitions/labels";
 import { joinDetails, joinLabelParts } from "@/format/text";
 import { Avatar } from "@/ui/Avatar";
 import { Chip } from "@/ui/Chip";
@@ -28,7 +28,7 @@ export function PlayerRow({
 }: PlayerRowProps): ReactElement {
   const isNarrow = useIsNarrow();
   const isLinked = player.userId !== null;
-  const roleLabel = isLinked && roleLabels[player.role];
+  const roleLabel = isLinked && ROLE_LABELS[player.role];
   const chipLabel = player.invitation ? "Invited" : roleLabel;
   const hasChip = chipLabel !== false && !isNarrow;
   const ownLabel = player.id === competition.playerId && "you";

@@ -11,7 +11,7 @@ import { Header } from "@/ui/Header";
 import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { CompetitionGate } from "../CompetitionGate";
-import { systemLabels } from "../labels";
+import { SYSTEM_LABELS } from "../labels";
 import { CompetitionSkeleton } from "./CompetitionSkeleton";
 import { renderFooter } from "./renderFooter";
 import { TabBar, type Tab } from "./TabBar";
@@ -45,7 +45,7 @@ function LoadedTabs({ competition }: { competition: Competition }): ReactElement
         <Header
           largeTitle={competition.name}
           subtitle={joinDetails(
-            systemLabels[competition.system],
+            SYSTEM_LABELS[competition.system],
             formatCount(competition.playerCount, "player"),
             formatCount(competition.matchCount, "match", "matches"),
           )}

@@ -17,7 +17,7 @@ import {
   type CompetitionFormOutput,
   type CompetitionFormValues,
 } from "./formValues";
-import { modeOptions, reportingPolicyOptions } from "./options";
+import { MODE_OPTIONS, REPORTING_POLICY_OPTIONS } from "./options";
 import { RatingSystemFields } from "./RatingSystemFields";
 
 type CompetitionFormProps = {
@@ -94,7 +94,7 @@ export function CompetitionForm({
         <Section label="Who plays">
           <RadioList
             label="Who plays"
-            options={modeOptions}
+            options={MODE_OPTIONS}
             value={form.values.mode}
             onChange={(mode) => void form.setFieldValue("mode", mode)}
           />
@@ -103,7 +103,7 @@ export function CompetitionForm({
         <Section label="Who enters results">
           <RadioList
             label="Who enters results"
-            options={reportingPolicyOptions}
+            options={REPORTING_POLICY_OPTIONS}
             value={form.values.reportingPolicy}
             onChange={(policy) => void form.setFieldValue("reportingPolicy", policy)}
           />

@@ -7,7 +7,7 @@ import { CompetitionForm } from "./CompetitionForm";
 import { toParamTexts, type CompetitionFormValues } from "./formValues";
 import { useStoreCompetition } from "./useStoreCompetition";
 
-const initialValues: CompetitionFormValues = {
+const INITIAL_VALUES: CompetitionFormValues = {
   name: "",
   description: "",
   system: "elo",
@@ -26,7 +26,7 @@ export function CreateCompetitionScreen(): ReactElement {
     <CompetitionForm
       title="New competition"
       submitLabel="Create competition"
-      initialValues={initialValues}
+      initialValues={INITIAL_VALUES}
       save={(settings, callbacks) => creation.mutateAsync({ body: { ...settings, id } }, callbacks)}
       onSaved={() => router.replace(`/competitions/${id}/leaderboard`)}
     />

@@ -12,12 +12,12 @@ import { toParamTexts } from "./formValues";
 import { LockedRatingSystem } from "./LockedRatingSystem";
 import { useStoreCompetition } from "./useStoreCompetition";
 
-const title = "Edit competition";
+const TITLE = "Edit competition";
 
 export function EditCompetitionScreen(): ReactElement {
   return (
     <CompetitionGate
-      header={<Header navigation="close" title={title} />}
+      header={<Header navigation="close" title={TITLE} />}
       skeleton={<FormSkeleton />}
     >
       {(competition) => <EditForm competition={competition} />}
@@ -32,7 +32,7 @@ function EditForm({ competition }: { competition: Competition }): ReactElement {
 
   return (
     <CompetitionForm
-      title={title}
+      title={TITLE}
       submitLabel="Save"
       initialValues={{
         name: competition.name,

@@ -3,12 +3,12 @@ import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@/theme";
 import { Skeleton, SkeletonBlock } from "@/ui/Skeleton";
 
-const fieldHeights = [50, 72, 180];
+const FIELD_HEIGHTS = [50, 72, 180];
 
 export function FormSkeleton(): ReactElement {
   return (
     <Skeleton style={styles.form}>
-      {fieldHeights.map((height) => (
+      {FIELD_HEIGHTS.map((height) => (
         <View key={height} style={styles.field}>
           <SkeletonBlock width={80} height={12} />
           <SkeletonBlock height={height} radius={radii.md} />

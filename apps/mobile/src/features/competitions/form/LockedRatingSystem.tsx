@@ -8,7 +8,7 @@ import { Icon } from "@/ui/Icon";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { Text } from "@/ui/Text";
 import { TextLink } from "@/ui/TextLink";
-import { systemLabels } from "../labels";
+import { SYSTEM_LABELS } from "../labels";
 import { ParamSummary } from "./ParamSummary";
 
 type LockedRatingSystemProps = { config: RatingConfig; onDuplicate: () => void };
@@ -19,7 +19,7 @@ export function LockedRatingSystem({ config, onDuplicate }: LockedRatingSystemPr
       <View style={styles.heading}>
         <View style={styles.system}>
           <SectionLabel>Rating system</SectionLabel>
-          <Text variant="heading">{systemLabels[config.system]}</Text>
+          <Text variant="heading">{SYSTEM_LABELS[config.system]}</Text>
         </View>
         <Icon icon={Lock} color="accent" size={18} />
       </View>

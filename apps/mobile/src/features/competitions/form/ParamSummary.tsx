@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme";
 import { Text } from "@/ui/Text";
-import { paramTexts } from "./options";
+import { PARAM_TEXTS } from "./options";
 
 export function ParamSummary({ config }: { config: RatingConfig }): ReactElement {
   const params = resolveParams(config);
@@ -13,12 +13,12 @@ export function ParamSummary({ config }: { config: RatingConfig }): ReactElement
         <View
           key={name}
           accessible
-          aria-label={`${paramTexts[name].label} ${params[name]}`}
+          aria-label={`${PARAM_TEXTS[name].label} ${params[name]}`}
           style={styles.param}
         >
           <Text variant="number">{params[name]}</Text>
           <Text variant="caption" color="textMuted">
-            {paramTexts[name].shortLabel}
+            {PARAM_TEXTS[name].shortLabel}
           </Text>
         </View>
       ))}

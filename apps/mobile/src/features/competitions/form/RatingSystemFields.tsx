@@ -12,10 +12,10 @@ import { Section } from "@/ui/Section";
 import { SectionLabel } from "@/ui/SectionLabel";
 import { TextField } from "@/ui/TextField";
 import { TextLink } from "@/ui/TextLink";
-import { defaultParams, toRatingConfig, type RatingFieldValues } from "./formValues";
-import { paramTexts, systemOptions } from "./options";
+import { DEFAULTS_BY_PARAM, toRatingConfig, type RatingFieldValues } from "./formValues";
+import { PARAM_TEXTS, SYSTEM_OPTIONS } from "./options";
 import { ParamSummary } from "./ParamSummary";
-import { getSettledRdAdvice, suggestedC } from "./settledRdAdvice";
+import { getSettledRdAdvice, SUGGESTED_C } from "./settledRdAdvice";
 
 type RatingSystemFieldsProps<Values extends RatingFieldValues> = {
   form: ApiForm<Values>["form"];
@@ -37,7 +37,7 @@ export function RatingSystemFields<Values extends RatingFieldValues>({
     <Section label="Rating system">
       <RadioList
         label="Rating system"
-        options={systemOptions}
+        options={SYSTEM_OPTIONS}
         value={system}
         onChange={onChangeSystem}
       />
@@ -47,8 +47,8 @@ export function RatingSystemFields<Values extends RatingFieldValues>({
           {getParamNames(system).map((name) => (
             <TextField
               key={name}
-              label={paramTexts[name].label}
-              hint={`${paramTexts[name].meaning} Default: ${defaultParams[name]}.`}
+              label={PARAM_TEXTS[name].label}
+              hint={`${PARAM_TEXTS[name].meaning} Default: ${DEFAULTS_BY_PARAM[name]}.`}
               inputMode="decimal"
               selectTextOnFocus
               {...bindTextField(form, `params.${name}`)}
@@ -70,8 +70,8 @@ export function RatingSystemFields<Values extends RatingFieldValues>({
           action={
             advice.shouldSuggestC
               ? {
-                  label: `Lower growth to c = ${suggestedC}`,
-                  onPress: () => void form.setFieldValue("params.c", String(suggestedC)),
+                  label: `Lower growth to c = ${SUGGESTED_C}`,
+                  onPress: () => void form.setFieldValue("params.c", String(SUGGESTED_C)),
                 }
               : undefined
           }

@@ -14,7 +14,7 @@ import {
 import { z } from "zod";
 import { parseDecimal } from "@/format/numbers";
 
-export const defaultParams: Record<ParamName, number> = {
+export const DEFAULTS_BY_PARAM: Record<ParamName, number> = {
   ...DEFAULT_PARAMS.elo,
   ...DEFAULT_PARAMS.glicko1,
   ...DEFAULT_PARAMS.glicko2,
@@ -29,7 +29,7 @@ const ratingFieldsSchema = z.object({
 export type RatingFieldValues = z.input<typeof ratingFieldsSchema>;
 
 export function toParamTexts(params: RatingParams): RatingFieldValues["params"] {
-  const values = { ...defaultParams, ...params };
+  const values = { ...DEFAULTS_BY_PARAM, ...params };
   return {
     initial: String(values.initial),
     k: String(values.k),

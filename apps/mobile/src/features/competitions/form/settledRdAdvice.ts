@@ -6,7 +6,7 @@ import {
   type RatingConfig,
 } from "@laurel/core";
 
-export const suggestedC = 20;
+export const SUGGESTED_C = 20;
 
 export type SettledRdAdvice = { message: string; shouldSuggestC: boolean };
 
@@ -26,6 +26,6 @@ export function getSettledRdAdvice(config: RatingConfig): SettledRdAdvice | null
     message: `${opening} That is above ${PROVISIONAL_RD}, so everyone would stay provisional.`,
     shouldSuggestC:
       config.system === "glicko1" &&
-      !isProvisional(getSettledRd({ ...config, params: { ...config.params, c: suggestedC } })),
+      !isProvisional(getSettledRd({ ...config, params: { ...config.params, c: SUGGESTED_C } })),
   };
 }

@@ -7,7 +7,7 @@ import { FullBleed } from "@/ui/FullBleed";
 import { ListRow } from "@/ui/ListRow";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
-import { roleLabels, systemLabels } from "../labels";
+import { ROLE_LABELS, SYSTEM_LABELS } from "../labels";
 
 export function ArchivedCompetitions({
   competitions,
@@ -23,9 +23,9 @@ export function ArchivedCompetitions({
             variant="person"
             title={name}
             subtitle={joinDetails(
-              systemLabels[system],
+              SYSTEM_LABELS[system],
               formatCount(matchCount, "match", "matches"),
-              roleLabels[role].toLowerCase(),
+              ROLE_LABELS[role].toLowerCase(),
             )}
             trailing={
               <Text variant="number" color="textMuted">

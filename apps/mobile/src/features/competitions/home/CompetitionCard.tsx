@@ -15,7 +15,7 @@ import { Icon } from "@/ui/Icon";
 import { Pressable } from "@/ui/Pressable";
 import { RatingDelta } from "@/ui/RatingDelta";
 import { Text } from "@/ui/Text";
-import { roleLabels, systemLabels } from "../labels";
+import { ROLE_LABELS, SYSTEM_LABELS } from "../labels";
 import { Sparkline } from "./Sparkline";
 
 function describeStanding({ standing, rankedCount }: Competition): string {
@@ -27,13 +27,13 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
   const styles = useStyles();
   const { id, name, role, standing, lastPlayedAt, pendingCount } = competition;
   const details = joinDetails(
-    systemLabels[competition.system],
+    SYSTEM_LABELS[competition.system],
     competition.mode === "team" && "teams",
     lastPlayedAt ? `played ${formatRelativeDay(lastPlayedAt)}` : "no results yet",
   );
   const label = joinLabelParts(
     name,
-    roleLabels[role],
+    ROLE_LABELS[role],
     details,
     `your rating ${formatRating(standing.rating)}`,
     standing.lastChange !== null && describeChange(standing.lastChange),
@@ -53,7 +53,7 @@ export function CompetitionCard({ competition }: { competition: Competition }): 
             {name}
           </Text>
           <View style={styles.role}>
-            <Chip label={roleLabels[role]} />
+            <Chip label={ROLE_LABELS[role]} />
           </View>
         </View>
         <Text variant="meta" color="textMuted">

@@ -4,9 +4,9 @@ import { View } from "react-native";
 import Svg, { Circle, Polyline } from "react-native-svg";
 import { useColors } from "@/theme";
 
-const width = 92;
-const height = 36;
-const padding = 4;
+const WIDTH = 92;
+const HEIGHT = 36;
+const PADDING = 4;
 
 /** Draws `ratings`, oldest first, with a dot on the last. Needs at least two. */
 export function Sparkline({ ratings }: { ratings: number[] }): ReactElement | null {
@@ -14,15 +14,15 @@ export function Sparkline({ ratings }: { ratings: number[] }): ReactElement | nu
   const lastRating = ratings.at(-1);
   if (lastRating === undefined || ratings.length < 2) return null;
 
-  const getX = scaleLinear([0, ratings.length - 1], [padding, width - padding]);
+  const getX = scaleLinear([0, ratings.length - 1], [PADDING, WIDTH - PADDING]);
   const getY = scaleLinear(
     [Math.min(...ratings), Math.max(...ratings)],
-    [height - padding, padding],
+    [HEIGHT - PADDING, PADDING],
   );
 
   return (
     <View aria-hidden>
-      <Svg width={width} height={height}>
+      <Svg width={WIDTH} height={HEIGHT}>
         <Polyline
           points={ratings.map((rating, index) => `${getX(index)},${getY(rating)}`).join(" ")}
           fill="none"
@@ -31,7 +31,7 @@ export function Sparkline({ ratings }: { ratings: number[] }): ReactElement | nu
           strokeLinecap="round"
           strokeLinejoin="round"
         />
-        <Circle cx={width - padding} cy={getY(lastRating)} r={2.75} fill={accent} />
+        <Circle cx={WIDTH - PADDING} cy={getY(lastRating)} r={2.75} fill={accent} />
       </Svg>
     </View>
   );
