@@ -1,3 +1,5 @@
+import { clearInterval, clearTimeout, setInterval, setTimeout } from "node:timers";
+import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 import { clearOfflineCache } from "@/api/offlineCache";
 import { useSessionStore } from "@/features/auth/session";
@@ -8,6 +10,14 @@ import { storedTokens } from "./services";
 // Importing this module gives a test file a server of its own, and resets the app between tests.
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// The offline cache's throttle timer would otherwise keep a finished worker alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => Number(setTimeout(callback, delay).unref()),
+  clearTimeout: (id) => clearTimeout(Number(id)),
+  setInterval: (callback, delay) => Number(setInterval(callback, delay).unref()),
+  clearInterval: (id) => clearInterval(Number(id)),
+});
 
 const serverStart = startServer();
 
@@ -24,5 +34,5 @@ beforeEach(async () => {
 
 afterAll(async () => {
   const stopServer = await serverStart;
-  stopServer();
+  await stopServer();
 });

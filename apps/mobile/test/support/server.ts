@@ -16,14 +16,17 @@ export interface Fault {
 }
 
 /** Starts the in-memory server, sets TEST_API_URL, and returns the function that stops it. */
-export async function startServer(): Promise<() => void> {
+export async function startServer(): Promise<() => Promise<void>> {
   const server = spawn(process.execPath, ["--import", "tsx", "dev/in-memory-server.ts"], {
     cwd: path.join(__dirname, "../../../api"),
     stdio: ["pipe", "pipe", "inherit"],
   });
   const firstLine: unknown[] = await once(createInterface(server.stdout), "line");
   process.env.TEST_API_URL = String(firstLine[0]);
-  return () => server.stdin.end();
+  return async () => {
+    server.stdin.end();
+    await once(server, "exit");
+  };
 }
 
 /** Makes matching requests fail until `clearFault` or the end of the test. */
