@@ -1,4 +1,6 @@
 const MINUS_SIGN = "\u2212";
+// toLocaleString would build a native formatter on every call, which is slow in Hermes.
+const countFormat = new Intl.NumberFormat("en-US");
 
 /** Formats a score or parameter as entered, with a true minus sign. */
 export function formatNumber(value: number): string {
@@ -36,7 +38,7 @@ export function formatOrdinal(rank: number): string {
 }
 
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en-US")} ${count === 1 ? singular : plural}`;
+  return `${countFormat.format(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** Parses a decimal with a point or a comma. Returns null unless the whole text is a number. */

@@ -1,24 +1,45 @@
-import { createContext, use, useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { createContext, use, useEffect, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme";
 import { Button, type ButtonProps } from "./Button";
-import { Sheet } from "./Sheet";
+import { DiscardSheet } from "./DiscardSheet";
+import { Sheet, type SheetProps } from "./Sheet";
 
 const SetDirtyContext = createContext<(isDirty: boolean) => void>(() => {});
 
-type FormSheetProps = { title: string; message: string; onClose: () => void; children: ReactNode };
+type FormSheetProps = Pick<SheetProps, "title" | "message" | "footer" | "onClose" | "children">;
 
 /**
- * A Sheet for a form that ends in FormSheetButtons. Once the form is dirty, a swipe or a tap
- * outside no longer closes it, so typed text is lost only through Cancel.
+ * A Sheet for a form that ends in FormSheetButtons or calls useReportDirty. While the form is
+ * dirty, a swipe or a tap outside is ignored and Android's back button asks first.
  */
-export function FormSheet({ children, ...sheetProps }: FormSheetProps): ReactElement {
+export function FormSheet({ footer, children, ...sheetProps }: FormSheetProps): ReactElement {
   const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
-    <Sheet {...sheetProps} isDismissible={!isDirty}>
-      <SetDirtyContext value={setIsDirty}>{children}</SetDirtyContext>
-    </Sheet>
+    <>
+      <Sheet
+        {...sheetProps}
+        isDismissible={!isDirty}
+        onBlockedBack={() => setIsConfirmingDiscard(true)}
+        footer={footer && <SetDirtyContext value={setIsDirty}>{footer}</SetDirtyContext>}
+      >
+        <SetDirtyContext value={setIsDirty}>{children}</SetDirtyContext>
+      </Sheet>
+      {isConfirmingDiscard && (
+        <DiscardSheet
+          onDiscard={sheetProps.onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
   );
+}
+
+/** Tells the enclosing FormSheet whether its form has unsaved input. */
+export function useReportDirty(isDirty: boolean): void {
+  const setIsDirty = use(SetDirtyContext);
+  useEffect(() => setIsDirty(isDirty), [isDirty, setIsDirty]);
 }
 
 type FormSheetButtonsProps = {
@@ -38,8 +59,7 @@ export function FormSheetButtons({
   cancelLabel = "Cancel",
   onCancel,
 }: FormSheetButtonsProps): ReactElement {
-  const setIsDirty = use(SetDirtyContext);
-  useEffect(() => setIsDirty(form.dirty), [form.dirty, setIsDirty]);
+  useReportDirty(form.dirty);
 
   return (
     <View style={styles.row}>

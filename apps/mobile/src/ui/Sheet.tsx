@@ -3,16 +3,12 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, spacing } from "@/theme";
-import { SheetFrame } from "./SheetFrame";
+import { SheetFrame, type DismissalProps } from "./SheetFrame";
 import { Text } from "./Text";
 
-type SheetProps = {
-  /** Called when the user dismisses the sheet. The caller must then unmount it. */
-  onClose: () => void;
+export type SheetProps = DismissalProps & {
   title?: string;
   message?: string;
-  /** False ignores a swipe and a tap outside, to protect typed text or a running request. */
-  isDismissible?: boolean;
   /** Buttons that stay in view while tall content scrolls. */
   footer?: ReactNode;
   children?: ReactNode;
@@ -20,12 +16,11 @@ type SheetProps = {
 
 /** A bottom sheet as tall as its content. It is open while it is mounted. */
 export function Sheet({
-  onClose,
   title,
   message,
-  isDismissible,
   footer,
   children,
+  ...dismissalProps
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -36,7 +31,7 @@ export function Sheet({
   const bottomPadding = insets.bottom + spacing.md;
 
   return (
-    <SheetFrame onClose={onClose} isDismissible={isDismissible}>
+    <SheetFrame {...dismissalProps}>
       <BottomSheetScrollView
         keyboardShouldPersistTaps="handled"
         onContentSizeChange={(_width, height) => setContentHeight(height)}

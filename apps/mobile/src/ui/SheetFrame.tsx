@@ -5,30 +5,26 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from "@gorhom/bottom-sheet";
-import { useFocusEffect } from "expo-router";
-import {
-  use,
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from "react";
-import { BackHandler, Keyboard, Platform, View } from "react-native";
+import { use, useEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { Keyboard, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createThemedStyles, radii, spacing } from "@/theme";
 import { OpenSheetCountContext } from "./SheetProvider";
 import { SheetStateContext } from "./TextInput";
+import { useAndroidBack } from "./useAndroidBack";
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
 
-type SheetFrameProps = {
+export type DismissalProps = {
+  /** Called when the user dismisses the sheet. The caller must then unmount it. */
   onClose: () => void;
+  /** False blocks a swipe, a tap outside and going back, for typed text or a running request. */
   isDismissible?: boolean;
-  isFullHeight?: boolean;
-  children: ReactNode;
+  /** Called for Android's back button or VoiceOver's escape while `isDismissible` is false. */
+  onBlockedBack?: () => void;
 };
+
+type SheetFrameProps = DismissalProps & { isFullHeight?: boolean; children: ReactNode };
 
 /**
  * A bottom sheet without content layout, for a virtualized list. It is open while it is mounted.
@@ -37,6 +33,7 @@ type SheetFrameProps = {
 export function SheetFrame({
   onClose,
   isDismissible = true,
+  onBlockedBack,
   isFullHeight = false,
   children,
 }: SheetFrameProps): ReactElement {
@@ -59,16 +56,8 @@ export function SheetFrame({
     };
   }, [changeOpenSheetCount]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS !== "android") return;
-      const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onClose]),
-  );
+  const handleBack = isDismissible ? onClose : () => onBlockedBack?.();
+  useAndroidBack(handleBack);
 
   return (
     <BottomSheetModal
@@ -92,7 +81,13 @@ export function SheetFrame({
       handleIndicatorStyle={styles.handleIndicator}
     >
       <SheetStateContext value={hasOpened ? "open" : "opening"}>
-        <View role="dialog" onAccessibilityEscape={onClose} style={styles.content}>
+        {/* A flattened view would never receive the escape gesture. */}
+        <View
+          role="dialog"
+          collapsable={false}
+          onAccessibilityEscape={handleBack}
+          style={styles.content}
+        >
           {children}
         </View>
       </SheetStateContext>
@@ -108,6 +103,7 @@ function Backdrop({
   return (
     <BottomSheetBackdrop
       {...props}
+      accessible={props.pressBehavior === "close"}
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.55}

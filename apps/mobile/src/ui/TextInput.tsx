@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { createContext, use, useEffect, useRef, type ReactElement, type RefObject } from "react";
 import {
+  Platform,
   TextInput as NativeTextInput,
   type TextInputProps as NativeTextInputProps,
 } from "react-native";
@@ -34,7 +35,10 @@ export function TextInput({ ref, autoFocus, style, ...props }: TextInputProps): 
       }}
       autoFocus={autoFocus && sheetState === null}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      // iOS derives a translucent highlight from this colour, whereas Android paints it as given.
+      selectionColor={Platform.OS === "android" ? colors.textSelection : colors.accent}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
       keyboardAppearance={colorScheme}
       maxFontSizeMultiplier={2}
       style={[styles.input, style]}

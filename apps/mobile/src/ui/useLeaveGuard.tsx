@@ -1,7 +1,7 @@
 import { useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useRef, useState, type ReactElement } from "react";
-import { ConfirmSheet } from "./ConfirmSheet";
+import { DiscardSheet } from "./DiscardSheet";
 
 type LeaveGuard = {
   /** The confirmation sheet while it is open. Render it anywhere in the screen. */
@@ -11,7 +11,7 @@ type LeaveGuard = {
 };
 
 /** Asks before the screen is left by any means while `hasUnsavedInput` is true. */
-export function useLeaveGuard(hasUnsavedInput: boolean, title = "Discard changes?"): LeaveGuard {
+export function useLeaveGuard(hasUnsavedInput: boolean, title?: string): LeaveGuard {
   const navigation = useNavigation();
   const isLeaveAllowedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -26,14 +26,9 @@ export function useLeaveGuard(hasUnsavedInput: boolean, title = "Discard changes
       isLeaveAllowedRef.current = true;
     },
     sheet: blockedAction && (
-      <ConfirmSheet
+      <DiscardSheet
         title={title}
-        message="What you entered here has not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        requiresConnection={false}
-        onConfirm={() => {
+        onDiscard={() => {
           setBlockedAction(null);
           navigation.dispatch(blockedAction);
         }}
