@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { listCompetitions, listInvitations } from "@/api/generated/sdk.gen";
+import { listCompetitions, listInvitations, updateCompetition } from "@/api/generated/sdk.gen";
 import type { Competition } from "@/api/generated/types.gen";
 import { fillField, pressButton } from "../support/actions";
 import { pressControl } from "../support/pressControl";
@@ -169,6 +169,47 @@ describe("Edit competition", () => {
     await submitAndOpenDetail("Save");
 
     expect(screen.getByText("Glicko-2 · 3 players · 0 matches")).toBeOnTheScreen();
+  });
+
+  it("keeps what another admin changed while the form was open", async () => {
+    const { owner, competition } = await createLadder();
+    await renderApp(owner, `/competitions/${competition.id}/edit`);
+    await fillField("Name", "Lunch Ladder");
+    await updateCompetition({
+      client: owner.client,
+      path: { competitionId: competition.id },
+      body: { description: "Games to 11", system: "glicko2", reportingPolicy: "admins" },
+    });
+
+    await submitAndOpenDetail("Save");
+
+    expect(await getCompetitions(owner)).toMatchObject([
+      {
+        name: "Lunch Ladder",
+        description: "Games to 11",
+        system: "glicko2",
+        reportingPolicy: "admins",
+      },
+    ]);
+  });
+
+  it("removes a description that was cleared", async () => {
+    const { owner, competition } = await createLadder({ description: "Games to 11" });
+    await renderApp(owner, `/competitions/${competition.id}/edit`);
+    await fillField("Description", "");
+
+    await submitAndOpenDetail("Save");
+
+    expect(await getCompetitions(owner)).toMatchObject([{ description: null }]);
+  });
+
+  it("returns to the competition when nothing changed", async () => {
+    const { owner, competition } = await createLadder();
+    const app = await renderApp(owner, `/competitions/${competition.id}/edit`);
+
+    await submitAndOpenDetail("Save");
+
+    expect(app.getPathname()).toBe(`/competitions/${competition.id}/leaderboard`);
   });
 
   it("locks the system after a confirmed match", async () => {

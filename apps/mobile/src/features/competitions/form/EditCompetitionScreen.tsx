@@ -1,6 +1,6 @@
 import { useMutation } from "@tanstack/react-query";
 import { router } from "expo-router";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { updateCompetitionMutation } from "@/api/generated/@tanstack/react-query.gen";
 import type { Competition } from "@/api/generated/types.gen";
 import { Header } from "@/ui/Header";
@@ -9,6 +9,7 @@ import { CompetitionGate } from "../CompetitionGate";
 import { CompetitionForm } from "./CompetitionForm";
 import { FormSkeleton } from "./FormSkeleton";
 import { toParamTexts } from "./formValues";
+import { getCompetitionChanges } from "./getCompetitionChanges";
 import { LockedRatingSystem } from "./LockedRatingSystem";
 import { useStoreCompetition } from "./useStoreCompetition";
 
@@ -27,6 +28,8 @@ export function EditCompetitionScreen(): ReactElement {
 
 function EditForm({ competition }: { competition: Competition }): ReactElement {
   const { id, locked } = competition;
+  // The form keeps the values it opened with, while a refetch may replace `competition`.
+  const [original] = useState(competition);
   const storeCompetition = useStoreCompetition();
   const update = useMutation({ ...updateCompetitionMutation(), onSuccess: storeCompetition });
 
@@ -35,12 +38,12 @@ function EditForm({ competition }: { competition: Competition }): ReactElement {
       title={TITLE}
       submitLabel="Save"
       initialValues={{
-        name: competition.name,
-        description: competition.description ?? "",
-        system: competition.system,
-        params: toParamTexts(competition.params),
-        mode: competition.mode,
-        reportingPolicy: competition.reportingPolicy,
+        name: original.name,
+        description: original.description ?? "",
+        system: original.system,
+        params: toParamTexts(original.params),
+        mode: original.mode,
+        reportingPolicy: original.reportingPolicy,
       }}
       lockedRatingSystem={
         locked ? (
@@ -50,15 +53,12 @@ function EditForm({ competition }: { competition: Competition }): ReactElement {
           />
         ) : undefined
       }
-      save={({ system, params, ...settings }, callbacks) =>
-        update.mutateAsync(
-          {
-            path: { competitionId: id },
-            body: locked ? settings : { ...settings, system, params },
-          },
-          callbacks,
-        )
-      }
+      save={(edited, callbacks) => {
+        const changes = getCompetitionChanges(original, edited);
+        const { system, params, ...unlockedChanges } = changes;
+        const body = locked ? unlockedChanges : changes;
+        return update.mutateAsync({ path: { competitionId: id }, body }, callbacks);
+      }}
       onSaved={() => {
         showSuccessToast("Changes saved");
         router.dismissTo(`/competitions/${id}/leaderboard`);

@@ -37,5 +37,5 @@ export function LockedRatingSystem({ config, onDuplicate }: LockedRatingSystemPr
 const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingBottom: spacing.xs },
   heading: { flexDirection: "row" },
-  system: { flex: 1 },
+  system: { flex: 1, gap: spacing.xs },
 });
