@@ -3,32 +3,32 @@ import expoConfig from "eslint-config-expo/flat.js";
 import { defineConfig, globalIgnores } from "eslint/config";
 import { configs as typescriptConfigs } from "typescript-eslint";
 
-const mobileSource = "apps/mobile/src";
-const apiSource = "apps/api/src";
+const MOBILE_SOURCE = "apps/mobile/src";
+const API_SOURCE = "apps/api/src";
 
 // Imports run one way. Each zone names the files (target) that may not import others (from).
-const importZones = [
-  { target: [mobileSource, "apps/mobile/index.tsx", apiSource], from: ["dev", "apps/api/dev"] },
+const IMPORT_ZONES = [
+  { target: [MOBILE_SOURCE, "apps/mobile/index.tsx", API_SOURCE], from: ["dev", "apps/api/dev"] },
   { target: "packages/core", from: "apps" },
-  { target: mobileSource, from: "apps/api" },
-  { target: mobileSource, from: `${mobileSource}/services/device` },
-  { target: `${mobileSource}/features`, from: `${mobileSource}/app` },
+  { target: MOBILE_SOURCE, from: "apps/api" },
+  { target: MOBILE_SOURCE, from: `${MOBILE_SOURCE}/services/device` },
+  { target: `${MOBILE_SOURCE}/features`, from: `${MOBILE_SOURCE}/app` },
   {
-    target: ["ui", "api", "format", "services"].map((name) => `${mobileSource}/${name}`),
-    from: [`${mobileSource}/app`, `${mobileSource}/features`],
+    target: ["ui", "api", "format", "services"].map((name) => `${MOBILE_SOURCE}/${name}`),
+    from: [`${MOBILE_SOURCE}/app`, `${MOBILE_SOURCE}/features`],
   },
-  { target: `${mobileSource}/api`, from: `${mobileSource}/ui` },
-  { target: `${apiSource}/!(routes)/**`, from: `${apiSource}/routes/**` },
+  { target: `${MOBILE_SOURCE}/api`, from: `${MOBILE_SOURCE}/ui` },
+  { target: `${API_SOURCE}/!(routes)/**`, from: `${API_SOURCE}/routes/**` },
 ];
 
-const barrelImports = ["date-fns", "lucide-react-native"].map((name) => ({
+const BARREL_IMPORTS = ["date-fns", "lucide-react-native"].map((name) => ({
   name,
   allowTypeImports: true,
   message: "Import by path: Metro bundles everything that an index file exports.",
 }));
 
 // The browser preview and Node have these, so no test would notice that a phone does not.
-const missingInHermes = [
+const MISSING_IN_HERMES = [
   { property: "toSorted" },
   ...["DisplayNames", "ListFormat", "PluralRules", "RelativeTimeFormat", "Segmenter"].map(
     (property) => ({ object: "Intl", property }),
@@ -41,7 +41,7 @@ export default defineConfig(
     "**/.expo",
     "**/expo-env.d.ts",
     "apps/mobile/{android,ios}",
-    `${mobileSource}/api/generated`,
+    `${MOBILE_SOURCE}/api/generated`,
     "e2e/output",
   ]),
   js.configs.recommended,
@@ -72,18 +72,18 @@ export default defineConfig(
     settings: {
       "import/resolver": { typescript: { project: "apps/mobile/tsconfig.json" } },
     },
-    rules: { "import/no-restricted-paths": ["error", { zones: importZones }] },
+    rules: { "import/no-restricted-paths": ["error", { zones: IMPORT_ZONES }] },
   },
   {
-    files: [`${mobileSource}/**`],
-    rules: { "no-restricted-imports": ["error", { paths: barrelImports }] },
+    files: [`${MOBILE_SOURCE}/**`],
+    rules: { "no-restricted-imports": ["error", { paths: BARREL_IMPORTS }] },
   },
   {
-    files: [`${mobileSource}/**`, "packages/core/src/**"],
-    rules: { "no-restricted-properties": ["error", ...missingInHermes] },
+    files: [`${MOBILE_SOURCE}/**`, "packages/core/src/**"],
+    rules: { "no-restricted-properties": ["error", ...MISSING_IN_HERMES] },
   },
   {
-    files: [`${mobileSource}/services/device/**`],
+    files: [`${MOBILE_SOURCE}/services/device/**`],
     rules: { "import/no-restricted-paths": "off" },
   },
   {

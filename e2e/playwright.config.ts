@@ -4,15 +4,15 @@ import which from "which";
 import { createDatabaseUrl } from "./support/database";
 import type { TestOptions } from "./support/test";
 
-const apiPort = 3100;
-const previewPort = 8182;
+const API_PORT = 3100;
+const PREVIEW_PORT = 8182;
 
 // Set E2E_PREVIEW_URL and TEST_API_URL to test servers that are already running.
 const shouldStartServers = !process.env.E2E_PREVIEW_URL;
-const previewUrl = process.env.E2E_PREVIEW_URL ?? `http://127.0.0.1:${previewPort}`;
+const previewUrl = process.env.E2E_PREVIEW_URL ?? `http://127.0.0.1:${PREVIEW_PORT}`;
 
 // Workers load this file again, and inherit these values through the environment.
-const apiUrl = (process.env.TEST_API_URL ??= `http://127.0.0.1:${apiPort}`);
+const apiUrl = (process.env.TEST_API_URL ??= `http://127.0.0.1:${API_PORT}`);
 const databaseUrl = (process.env.E2E_DATABASE_URL ??= createDatabaseUrl());
 
 const repositoryRoot = path.join(__dirname, "..");
@@ -49,7 +49,7 @@ export default defineConfig<TestOptions>({
     // The preview starts first, so that a failed export leaves no database behind.
     webServer: [
       {
-        command: `npx expo export --platform web && npx sirv dist --single --host 127.0.0.1 --port ${previewPort}`,
+        command: `npx expo export --platform web && npx sirv dist --single --host 127.0.0.1 --port ${PREVIEW_PORT}`,
         cwd: path.join(repositoryRoot, "dev/preview"),
         env: { EXPO_PUBLIC_API_URL: apiUrl },
         url: previewUrl,
@@ -58,7 +58,7 @@ export default defineConfig<TestOptions>({
       {
         command: "npx tsx dev/main.ts",
         cwd: path.join(repositoryRoot, "apps/api"),
-        env: { DATABASE_URL: databaseUrl, HOST: "127.0.0.1", PORT: String(apiPort) },
+        env: { DATABASE_URL: databaseUrl, HOST: "127.0.0.1", PORT: String(API_PORT) },
         url: `${apiUrl}/health`,
         timeout: 180_000,
       },

@@ -1,7 +1,7 @@
 // Expo's fetch is native. This leaves Node's in place, so that tests reach a real server.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = "1";
 
-const untranspiledPackages = [
+const UNTRANSPILED_PACKAGES = [
   "(@)?react-native",
   "(@)?expo",
   "@gorhom",
@@ -19,7 +19,7 @@ function createProject(platform) {
     setupFilesAfterEnv: ["<rootDir>/test/support/mocks.ts"],
     transform: { "\\.mjs$": "babel-jest" },
     transformIgnorePatterns: [
-      `/node_modules/(?!${untranspiledPackages.join("|")})`,
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join("|")})`,
       "/node_modules/@react-native/babel-preset/",
     ],
   };

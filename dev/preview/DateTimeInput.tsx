@@ -2,8 +2,8 @@ import { format } from "date-fns/format";
 import type { CSSProperties, ReactElement } from "react";
 import type { DateTimePickerProps } from "@/services/types";
 
-const inputFormat = "yyyy-MM-dd'T'HH:mm";
-const inputStyle: CSSProperties = {
+const INPUT_FORMAT = "yyyy-MM-dd'T'HH:mm";
+const INPUT_STYLE: CSSProperties = {
   colorScheme: "light dark",
   fontSize: 16,
   marginTop: 8,
@@ -15,12 +15,12 @@ export function DateTimeInput({ value, maximumDate, onChange }: DateTimePickerPr
     <input
       type="datetime-local"
       aria-label="Date and time"
-      defaultValue={format(value, inputFormat)}
-      max={format(maximumDate, inputFormat)}
+      defaultValue={format(value, INPUT_FORMAT)}
+      max={format(maximumDate, INPUT_FORMAT)}
       onChange={({ target }) => {
         if (target.value) onChange(new Date(target.value));
       }}
-      style={inputStyle}
+      style={INPUT_STYLE}
     />
   );
 }

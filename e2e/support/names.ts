@@ -5,7 +5,7 @@ export interface Names {
   players: [string, string, string, string, string, string];
 }
 
-export const ordinaryNames: Names = {
+export const ORDINARY_NAMES: Names = {
   competition: "Office Table Tennis",
   user: "Maya Chen",
   players: [
@@ -18,7 +18,7 @@ export const ordinaryNames: Names = {
   ],
 };
 
-export const longNames: Names = {
+export const LONG_NAMES: Names = {
   competition: "The Greater Manchester Inter-Office Table Tennis Association",
   user: "Maximiliana Featherstonehaugh-Cholmondel",
   players: [

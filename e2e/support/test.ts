@@ -1,7 +1,7 @@
 import path from "node:path";
 import { test as base, expect, type Page } from "@playwright/test";
 import type { TestUser } from "./factories";
-import { longNames, ordinaryNames, type Names } from "./names";
+import { LONG_NAMES, ORDINARY_NAMES, type Names } from "./names";
 
 export interface TestOptions {
   hasLongNames: boolean;
@@ -17,7 +17,7 @@ export { expect };
 
 export const test = base.extend<TestOptions & TestFixtures>({
   hasLongNames: [false, { option: true }],
-  names: ({ hasLongNames }, use) => use(hasLongNames ? longNames : ordinaryNames),
+  names: ({ hasLongNames }, use) => use(hasLongNames ? LONG_NAMES : ORDINARY_NAMES),
   page: async ({ page }, use) => {
     const errors: Error[] = [];
     page.on("pageerror", (error) => errors.push(error));

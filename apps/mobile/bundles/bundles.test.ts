@@ -5,8 +5,8 @@ import path from "node:path";
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { z } from "zod";
 
-const maxBytecodeBytes = 5_500_000;
-const exportTimeoutMs = 900_000;
+const MAX_BYTECODE_BYTES = 5_500_000;
+const EXPORT_TIMEOUT_MS = 900_000;
 const outputDirectory = mkdtempSync(path.join(tmpdir(), "laurel-bundles-"));
 
 function exportBundles(apiUrl: string): SpawnSyncReturns<string> {
@@ -31,7 +31,7 @@ function readSourcePaths(platform: string): string[] {
 
 afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-it("refuses to build a release with an http API address", { timeout: exportTimeoutMs }, () => {
+it("refuses to build a release with an http API address", { timeout: EXPORT_TIMEOUT_MS }, () => {
   const { status, stderr } = exportBundles("http://api.example.com");
 
   expect(stderr).toContain("A release build needs an https URL in EXPO_PUBLIC_API_URL");
@@ -42,11 +42,13 @@ describe("release bundles", () => {
   beforeAll(() => {
     const { status, stderr } = exportBundles("https://api.example.com");
     if (status !== 0) throw new Error(`expo export exited with ${status}: ${stderr}`);
-  }, exportTimeoutMs);
+  }, EXPORT_TIMEOUT_MS);
 
   describe.each(["ios", "android"])("%s", (platform) => {
     it("stays within 5.5 MB of bytecode", () => {
-      expect(statSync(findBundleFile(platform, ".hbc")).size).toBeLessThanOrEqual(maxBytecodeBytes);
+      expect(statSync(findBundleFile(platform, ".hbc")).size).toBeLessThanOrEqual(
+        MAX_BYTECODE_BYTES,
+      );
     });
 
     it("holds the app's screens", () => {

@@ -39,7 +39,7 @@ export class ApiError extends Error {
   }
 }
 
-const faultMessages = {
+const FAULT_MESSAGES = {
   timeout: "The server took too long to answer.",
   unreachable: "Couldn’t reach the server. Check your connection.",
   server: "Something went wrong on our side.",
@@ -47,6 +47,6 @@ const faultMessages = {
 } satisfies Partial<Record<ApiErrorKind, string>>;
 
 /** Creates the error for a failure that comes with no message from the server. */
-export function createFault(kind: keyof typeof faultMessages, detail: string): ApiError {
-  return new ApiError({ kind, message: faultMessages[kind], detail });
+export function createFault(kind: keyof typeof FAULT_MESSAGES, detail: string): ApiError {
+  return new ApiError({ kind, message: FAULT_MESSAGES[kind], detail });
 }

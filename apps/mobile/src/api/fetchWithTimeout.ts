@@ -1,11 +1,11 @@
 import { createFault } from "./ApiError";
 
-const timeoutMs = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /** Reads the whole body before it resolves, so that the timeout also covers a stalled download. */
 export const fetchWithTimeout: typeof fetch = async (input, init) => {
   const request = new Request(input, init);
-  const timeout = AbortSignal.timeout(timeoutMs);
+  const timeout = AbortSignal.timeout(TIMEOUT_MS);
   try {
     const response = await fetch(request, { signal: AbortSignal.any([request.signal, timeout]) });
     const body = await response.text();
@@ -13,7 +13,7 @@ export const fetchWithTimeout: typeof fetch = async (input, init) => {
   } catch (error) {
     const operation = `${request.method} ${request.url}`;
     throw timeout.aborted
-      ? createFault("timeout", `${operation} exceeded ${timeoutMs} ms`)
+      ? createFault("timeout", `${operation} exceeded ${TIMEOUT_MS} ms`)
       : createFault("unreachable", `${operation} failed: ${String(error)}`);
   }
 };

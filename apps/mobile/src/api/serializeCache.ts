@@ -5,8 +5,8 @@ import { listCompetitionsQueryKey } from "./generated/@tanstack/react-query.gen"
 type StoredQuery = PersistedClient["clientState"]["queries"][number];
 
 // Android cannot read an AsyncStorage value above 2 MB.
-export const maxCacheLength = 1_500_000;
-const maxPageCount = 2;
+export const MAX_CACHE_LENGTH = 1_500_000;
+const MAX_PAGE_COUNT = 2;
 
 function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === "object" && data !== null && "pages" in data;
@@ -15,8 +15,8 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
 function dropLaterPages(data: unknown): unknown {
   if (!isInfiniteData(data)) return data;
   return {
-    pages: data.pages.slice(0, maxPageCount),
-    pageParams: data.pageParams.slice(0, maxPageCount),
+    pages: data.pages.slice(0, MAX_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_PAGE_COUNT),
   };
 }
 
@@ -35,7 +35,7 @@ function getPriority({ queryKey, state }: StoredQuery): number {
   return isCompetitionList ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
-/** Serializes, in order of priority, the queries that fit within `maxCacheLength`. */
+/** Serializes, in order of priority, the queries that fit within `MAX_CACHE_LENGTH`. */
 export function serializeCache(client: PersistedClient): string {
   const candidates = client.clientState.queries
     .map(toStoredQuery)
@@ -45,7 +45,7 @@ export function serializeCache(client: PersistedClient): string {
   let totalLength = 0;
   for (const query of candidates) {
     const { length } = JSON.stringify(query);
-    if (totalLength + length > maxCacheLength) continue;
+    if (totalLength + length > MAX_CACHE_LENGTH) continue;
     queries.push(query);
     totalLength += length;
   }

@@ -1,7 +1,7 @@
 import { dehydrate, hydrate, QueryClient } from "@tanstack/react-query";
 import type { PersistedClient } from "@tanstack/react-query-persist-client";
 import { listCompetitionsQueryKey } from "@/api/generated/@tanstack/react-query.gen";
-import { maxCacheLength, serializeCache } from "@/api/serializeCache";
+import { MAX_CACHE_LENGTH, serializeCache } from "@/api/serializeCache";
 
 function createClient(): QueryClient {
   return new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
@@ -21,7 +21,7 @@ function getKeys(client: QueryClient): unknown[] {
 
 it("drops the oldest query when the cache is too long", () => {
   const client = createClient();
-  const data = "x".repeat(maxCacheLength * 0.4);
+  const data = "x".repeat(MAX_CACHE_LENGTH * 0.4);
   client.setQueryData(["oldest"], data, { updatedAt: 1 });
   client.setQueryData(["newest"], data, { updatedAt: 3 });
   client.setQueryData(["middle"], data, { updatedAt: 2 });
@@ -31,7 +31,7 @@ it("drops the oldest query when the cache is too long", () => {
 
 it("keeps the list of competitions before any newer query", () => {
   const client = createClient();
-  const data = "x".repeat(maxCacheLength * 0.6);
+  const data = "x".repeat(MAX_CACHE_LENGTH * 0.6);
   client.setQueryData(listCompetitionsQueryKey(), data, { updatedAt: 1 });
   client.setQueryData(["newer"], data, { updatedAt: 2 });
 
@@ -41,7 +41,7 @@ it("keeps the list of competitions before any newer query", () => {
 it("keeps older queries when a newer one is too long on its own", () => {
   const client = createClient();
   client.setQueryData(["short"], "x", { updatedAt: 1 });
-  client.setQueryData(["long"], "x".repeat(maxCacheLength), { updatedAt: 2 });
+  client.setQueryData(["long"], "x".repeat(MAX_CACHE_LENGTH), { updatedAt: 2 });
 
   expect(getKeys(saveAndRestore(client))).toEqual(["short"]);
 });

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { fillField, pressButton } from "../support/actions";
-import { createEmail, createUser, defaultPassword } from "../support/factories";
+import { createEmail, createUser, DEFAULT_PASSWORD } from "../support/factories";
 import { renderApp } from "../support/renderApp";
 
 async function fillSignUpForm({
   email = createEmail(),
-  password = defaultPassword,
+  password = DEFAULT_PASSWORD,
 } = {}): Promise<void> {
   await renderApp(null, "/sign-up");
   await fillField("Name", "Tomás Reyes");

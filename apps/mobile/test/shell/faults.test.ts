@@ -4,7 +4,7 @@ import { createLadder, createUser } from "../support/factories";
 import { renderApp, restartApp } from "../support/renderApp";
 import { clearFault, setFault, type Fault } from "../support/server";
 
-const retryableFaults = [
+const RETRYABLE_FAULTS = [
   ["unreachable", "Couldn’t reach the server. Check your connection."],
   ["500", "Something went wrong on our side."],
   ["invalid", "The server’s answer couldn’t be read."],
@@ -33,13 +33,13 @@ describe("a write", () => {
     expect(alert).toHaveTextContent("The server took too long to answer.");
   });
 
-  it.each(retryableFaults)("explains the fault %s", async (kind, message) => {
+  it.each(RETRYABLE_FAULTS)("explains the fault %s", async (kind, message) => {
     await saveProfileWithFault({ kind });
 
     expect(await screen.findByRole("alert")).toHaveTextContent(message);
   });
 
-  it.each(retryableFaults)("saves the kept input on Retry after the fault %s", async (kind) => {
+  it.each(RETRYABLE_FAULTS)("saves the kept input on Retry after the fault %s", async (kind) => {
     await saveProfileWithFault({ kind });
     await screen.findByRole("alert");
     await clearFault();

@@ -21,7 +21,7 @@ export interface TestUser extends User {
   client: Client;
 }
 
-export const defaultPassword = "correct horse battery";
+export const DEFAULT_PASSWORD = "correct horse battery";
 
 export function getTestApiUrl(): string {
   if (!process.env.TEST_API_URL) throw new Error("TEST_API_URL is unset");
@@ -49,7 +49,7 @@ export async function createUser(
   const body = {
     displayName: "Maya Chen",
     email: createEmail(),
-    password: defaultPassword,
+    password: DEFAULT_PASSWORD,
     ...overrides,
   };
   const { data: session } = await api.signUp({ client: createApiClient(), body });

@@ -6,9 +6,9 @@ import { updateMe } from "@/api/generated/sdk.gen";
 import type { User } from "@/api/generated/types.gen";
 import { useApiForm } from "@/api/useApiForm";
 import {
-  displayNameFieldProps,
-  nextFieldProps,
-  usernameFieldProps,
+  DISPLAY_NAME_FIELD_PROPS,
+  NEXT_FIELD_PROPS,
+  USERNAME_FIELD_PROPS,
 } from "@/features/auth/fieldProps";
 import { displayNameSchema, usernameSchema } from "@/features/auth/fieldSchemas";
 import { updateSessionUser } from "@/features/auth/session";
@@ -42,16 +42,16 @@ function ProfileForm({ user, onClose }: EditProfileSheetProps): ReactElement {
   return (
     <>
       <TextField
-        {...displayNameFieldProps}
+        {...DISPLAY_NAME_FIELD_PROPS}
         label="Display name"
         hasCounter
-        {...nextFieldProps}
+        {...NEXT_FIELD_PROPS}
         {...bindTextField(form, "displayName")}
         onSubmitEditing={() => usernameInput.current?.focus()}
       />
       <TextField
         ref={usernameInput}
-        {...usernameFieldProps}
+        {...USERNAME_FIELD_PROPS}
         {...bindTextField(form, "username")}
         returnKeyType="done"
         onSubmitEditing={submit}

@@ -6,7 +6,7 @@ import { radii, sizes, spacing, useActiveColorScheme } from "@/theme";
 import { Pressable } from "@/ui/Pressable";
 
 // Google's branding guidelines fix the wording, the colours and the logo, so the theme is not used.
-const label = "Continue with Google";
+const LABEL = "Continue with Google";
 const brandStyles = {
   light: StyleSheet.create({
     button: { backgroundColor: "#FFFFFF", borderColor: "#747775" },
@@ -48,7 +48,7 @@ export function GoogleButton({ isLoading, onPress }: GoogleButtonProps): ReactEl
   const brand = brandStyles[useActiveColorScheme()];
   return (
     <Pressable
-      aria-label={label}
+      aria-label={LABEL}
       aria-busy={isLoading}
       disabled={isLoading || !isOnline}
       onPress={onPress}
@@ -56,7 +56,7 @@ export function GoogleButton({ isLoading, onPress }: GoogleButtonProps): ReactEl
     >
       {isLoading ? <ActivityIndicator color={brand.label.color} /> : <GoogleLogo />}
       <Text maxFontSizeMultiplier={1.5} style={[styles.label, brand.label]}>
-        {label}
+        {LABEL}
       </Text>
     </Pressable>
   );

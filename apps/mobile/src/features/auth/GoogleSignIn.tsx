@@ -8,7 +8,7 @@ import { GoogleButton } from "./GoogleButton";
 import { LinkGoogleSheet } from "./LinkGoogleSheet";
 import { startSession } from "./session";
 
-const providerError = { message: "Google sign-in didn’t finish.", isRetryable: true };
+const PROVIDER_ERROR = { message: "Google sign-in didn’t finish.", isRetryable: true };
 
 export function GoogleSignIn(): ReactElement | null {
   const { googleSignIn } = useServices();
@@ -32,7 +32,7 @@ export function GoogleSignIn(): ReactElement | null {
       <GoogleButton isLoading={isPending} onPress={() => mutate()} />
       {error && (
         <SubmitErrorNotice
-          error={error instanceof ApiError ? error : providerError}
+          error={error instanceof ApiError ? error : PROVIDER_ERROR}
           onRetry={() => mutate()}
         />
       )}

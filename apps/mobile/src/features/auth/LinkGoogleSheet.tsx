@@ -9,7 +9,7 @@ import { Sheet } from "@/ui/Sheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { AlternativeLink } from "./AlternativeLink";
-import { currentPasswordFieldProps } from "./fieldProps";
+import { CURRENT_PASSWORD_FIELD_PROPS } from "./fieldProps";
 import { currentPasswordSchema } from "./fieldSchemas";
 import { startSession } from "./session";
 
@@ -35,7 +35,7 @@ function LinkGoogleForm({ idToken, onClose }: LinkGoogleSheetProps): ReactElemen
   return (
     <>
       <TextField
-        {...currentPasswordFieldProps}
+        {...CURRENT_PASSWORD_FIELD_PROPS}
         label="Laurel password"
         {...bindTextField(form, "password")}
         returnKeyType="go"

@@ -12,7 +12,7 @@ import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { showSuccessToast } from "@/ui/Toast";
 import { AlternativeLink } from "./AlternativeLink";
-import { newPasswordFieldProps, nextFieldProps } from "./fieldProps";
+import { NEW_PASSWORD_FIELD_PROPS, NEXT_FIELD_PROPS } from "./fieldProps";
 import { newPasswordSchema } from "./fieldSchemas";
 import { ResendCodeLink } from "./ResendCodeLink";
 import { startSession } from "./session";
@@ -52,13 +52,13 @@ export function NewPasswordForm({ email, onChangeEmail }: NewPasswordFormProps):
         autoComplete="one-time-code"
         maxLength={LIMITS.resetCodeLength}
         style={styles.code}
-        {...nextFieldProps}
+        {...NEXT_FIELD_PROPS}
         {...bindTextField(form, "code")}
         onSubmitEditing={() => passwordInput.current?.focus()}
       />
       <TextField
         ref={passwordInput}
-        {...newPasswordFieldProps}
+        {...NEW_PASSWORD_FIELD_PROPS}
         label="New password"
         {...bindTextField(form, "password")}
         returnKeyType="go"

@@ -7,7 +7,7 @@ import { Button } from "@/ui/Button";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
-import { emailFieldProps } from "./fieldProps";
+import { EMAIL_FIELD_PROPS } from "./fieldProps";
 import { emailSchema } from "./fieldSchemas";
 
 const schema = z.object({ email: emailSchema });
@@ -30,7 +30,7 @@ export function RequestCodeForm({ initialEmail, onSent }: RequestCodeFormProps):
         Enter the address you signed up with, and we’ll send a code to set a new password.
       </Text>
       <TextField
-        {...emailFieldProps}
+        {...EMAIL_FIELD_PROPS}
         {...bindTextField(form, "email")}
         autoFocus={initialEmail === ""}
         returnKeyType="send"

@@ -8,15 +8,15 @@ import { showErrorToast, showSuccessToast } from "@/ui/Toast";
 import { AlternativeLink } from "./AlternativeLink";
 
 // A new code replaces the previous one, which may only be delayed.
-const cooldownSeconds = 30;
+const COOLDOWN_SECONDS = 30;
 
 export function ResendCodeLink({ email }: { email: string }): ReactElement {
   const isOnline = useIsOnline();
-  const [remainingSeconds, setRemainingSeconds] = useState(cooldownSeconds);
+  const [remainingSeconds, setRemainingSeconds] = useState(COOLDOWN_SECONDS);
   const resend = useMutation({
     ...requestPasswordResetMutation(),
     onSuccess: () => {
-      setRemainingSeconds(cooldownSeconds);
+      setRemainingSeconds(COOLDOWN_SECONDS);
       showSuccessToast("New code sent");
     },
     onError: (error) => showErrorToast(error.message),

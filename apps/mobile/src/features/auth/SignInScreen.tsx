@@ -15,7 +15,7 @@ import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { TextLink } from "@/ui/TextLink";
 import { AlternativeLink } from "./AlternativeLink";
-import { currentPasswordFieldProps, emailFieldProps, nextFieldProps } from "./fieldProps";
+import { CURRENT_PASSWORD_FIELD_PROPS, EMAIL_FIELD_PROPS, NEXT_FIELD_PROPS } from "./fieldProps";
 import { currentPasswordSchema, emailSchema } from "./fieldSchemas";
 import { GoogleSignIn } from "./GoogleSignIn";
 import { Masthead } from "./Masthead";
@@ -23,7 +23,7 @@ import { startSession, useSessionStore } from "./session";
 
 const schema = z.object({ email: emailSchema, password: currentPasswordSchema });
 
-const endReasonMessages = {
+const END_REASON_MESSAGES = {
   expired: "Your session has ended. Sign in again to carry on.",
   deletionRequested: `Your account will be deleted in ${LIMITS.deletionGraceDays} days. To keep it, sign in before then.`,
 };
@@ -45,17 +45,17 @@ export function SignInScreen(): ReactElement {
     <Screen hasPanelTop>
       <ScrollContent>
         <Masthead />
-        {endReason && <Notice message={endReasonMessages[endReason]} />}
+        {endReason && <Notice message={END_REASON_MESSAGES[endReason]} />}
         <TextField
-          {...emailFieldProps}
-          {...nextFieldProps}
+          {...EMAIL_FIELD_PROPS}
+          {...NEXT_FIELD_PROPS}
           {...bindTextField(form, "email")}
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
         <View>
           <TextField
             ref={passwordInput}
-            {...currentPasswordFieldProps}
+            {...CURRENT_PASSWORD_FIELD_PROPS}
             {...bindTextField(form, "password")}
             returnKeyType="go"
             onSubmitEditing={submit}

@@ -17,11 +17,11 @@ import { TextField } from "@/ui/TextField";
 import { useLeaveGuard } from "@/ui/useLeaveGuard";
 import { AlternativeLink } from "./AlternativeLink";
 import {
-  displayNameFieldProps,
-  emailFieldProps,
-  newPasswordFieldProps,
-  nextFieldProps,
-  usernameFieldProps,
+  DISPLAY_NAME_FIELD_PROPS,
+  EMAIL_FIELD_PROPS,
+  NEW_PASSWORD_FIELD_PROPS,
+  NEXT_FIELD_PROPS,
+  USERNAME_FIELD_PROPS,
 } from "./fieldProps";
 import { displayNameSchema, emailSchema, newPasswordSchema, usernameSchema } from "./fieldSchemas";
 import { GoogleSignIn } from "./GoogleSignIn";
@@ -62,28 +62,28 @@ export function SignUpScreen(): ReactElement {
       <ScrollContent contentStyle={styles.content}>
         <Text color="textMuted">Free, with no ads. Your data is never sold.</Text>
         <TextField
-          {...displayNameFieldProps}
-          {...nextFieldProps}
+          {...DISPLAY_NAME_FIELD_PROPS}
+          {...NEXT_FIELD_PROPS}
           {...bindTextField(form, "displayName")}
           onSubmitEditing={() => emailInput.current?.focus()}
         />
         <TextField
-          {...usernameFieldProps}
-          {...nextFieldProps}
+          {...USERNAME_FIELD_PROPS}
+          {...NEXT_FIELD_PROPS}
           {...bindTextField(form, "username")}
           value={form.values.username ?? suggestedUsername}
           onSubmitEditing={() => emailInput.current?.focus()}
         />
         <TextField
           ref={emailInput}
-          {...emailFieldProps}
-          {...nextFieldProps}
+          {...EMAIL_FIELD_PROPS}
+          {...NEXT_FIELD_PROPS}
           {...bindTextField(form, "email")}
           onSubmitEditing={() => passwordInput.current?.focus()}
         />
         <TextField
           ref={passwordInput}
-          {...newPasswordFieldProps}
+          {...NEW_PASSWORD_FIELD_PROPS}
           {...bindTextField(form, "password")}
           returnKeyType="go"
           onSubmitEditing={submit}

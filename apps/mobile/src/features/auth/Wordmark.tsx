@@ -4,7 +4,7 @@ import { spacing } from "@/theme";
 import { Text } from "@/ui/Text";
 import { Wreath } from "@/ui/Wreath";
 
-const letterSpacing = 7;
+const LETTER_SPACING = 7;
 
 export function Wordmark(): ReactElement {
   return (
@@ -23,5 +23,10 @@ export function Wordmark(): ReactElement {
 const styles = StyleSheet.create({
   wordmark: { alignItems: "center", gap: spacing.xs },
   // The padding offsets the spacing after the last letter, which would shift the word left.
-  name: { fontSize: 38, lineHeight: 44, letterSpacing, paddingLeft: letterSpacing },
+  name: {
+    fontSize: 38,
+    lineHeight: 44,
+    letterSpacing: LETTER_SPACING,
+    paddingLeft: LETTER_SPACING,
+  },
 });

@@ -3,7 +3,7 @@ import type { TextFieldProps } from "@/ui/TextField";
 
 type FieldProps = Omit<TextFieldProps, "value">;
 
-export const emailFieldProps: FieldProps = {
+export const EMAIL_FIELD_PROPS: FieldProps = {
   label: "E-mail",
   inputMode: "email",
   autoComplete: "email",
@@ -14,14 +14,14 @@ export const emailFieldProps: FieldProps = {
   maxLength: LIMITS.emailLength,
 };
 
-export const displayNameFieldProps: FieldProps = {
+export const DISPLAY_NAME_FIELD_PROPS: FieldProps = {
   label: "Name",
   autoComplete: "name",
   autoCapitalize: "words",
   maxLength: LIMITS.displayNameLength,
 };
 
-export const usernameFieldProps: FieldProps = {
+export const USERNAME_FIELD_PROPS: FieldProps = {
   label: "Username",
   hint: "Others use it to invite you.",
   autoComplete: "off",
@@ -30,14 +30,14 @@ export const usernameFieldProps: FieldProps = {
   maxLength: LIMITS.usernameLength,
 };
 
-export const currentPasswordFieldProps: FieldProps = {
+export const CURRENT_PASSWORD_FIELD_PROPS: FieldProps = {
   label: "Password",
   isPassword: true,
   autoComplete: "current-password",
   maxLength: LIMITS.passwordLength,
 };
 
-export const newPasswordFieldProps: FieldProps = {
+export const NEW_PASSWORD_FIELD_PROPS: FieldProps = {
   label: "Password",
   isPassword: true,
   autoComplete: "new-password",
@@ -47,4 +47,4 @@ export const newPasswordFieldProps: FieldProps = {
 };
 
 /** Makes the return key focus another field without closing the keyboard. */
-export const nextFieldProps = { returnKeyType: "next", submitBehavior: "submit" } as const;
+export const NEXT_FIELD_PROPS = { returnKeyType: "next", submitBehavior: "submit" } as const;

@@ -2,11 +2,11 @@ import type { Session } from "@/api/generated/types.gen";
 import { zSession } from "@/api/generated/zod.gen";
 import type { TokenStorage } from "@/services/types";
 
-const storageKey = "session";
+const STORAGE_KEY = "session";
 
 export async function readSession(storage: TokenStorage): Promise<Session | null> {
   try {
-    const text = await storage.getItem(storageKey);
+    const text = await storage.getItem(STORAGE_KEY);
     return text === null ? null : zSession.parse(JSON.parse(text));
   } catch {
     // Android's keystore can lose its key. Signing in again replaces the unreadable value.
@@ -17,6 +17,6 @@ export async function readSession(storage: TokenStorage): Promise<Session | null
 /** The user is stored with the token, so that the app opens without a connection. */
 export function writeSession(storage: TokenStorage, session: Session | null): Promise<void> {
   return session
-    ? storage.setItem(storageKey, JSON.stringify(session))
-    : storage.removeItem(storageKey);
+    ? storage.setItem(STORAGE_KEY, JSON.stringify(session))
+    : storage.removeItem(STORAGE_KEY);
 }

@@ -9,7 +9,7 @@ import { stackProps } from "./stackProps";
 import { usePrefetchCompetitions } from "./usePrefetchCompetitions";
 
 // These slide up as cards. A native modal would cover the toasts on iOS.
-const formRouteNames = [
+const FORM_ROUTE_NAMES = [
   "competitions/new",
   "competitions/[competitionId]/edit",
   "competitions/[competitionId]/duplicate",
@@ -24,7 +24,7 @@ function SignedInStack(): ReactElement {
       {...stackProps}
       screenOptions={({ route }) => ({
         headerShown: false,
-        animation: formRouteNames.includes(route.name) ? "slide_from_bottom" : "default",
+        animation: FORM_ROUTE_NAMES.includes(route.name) ? "slide_from_bottom" : "default",
       })}
     />
   );

@@ -10,16 +10,19 @@ import { getMatchListOptions } from "@/api/getMatchListOptions";
 import { queryClient } from "@/api/queryClient";
 
 // Both limits keep background requests far below the account's rate limit.
-const maxCompetitionCount = 30;
-const staleTime = 5 * 60_000;
+const MAX_COMPETITION_COUNT = 30;
+const STALE_TIME_MS = 5 * 60_000;
 
 async function prefetchCompetition(competitionId: string): Promise<void> {
   const path = { competitionId };
   await Promise.all([
-    queryClient.prefetchQuery({ ...getCompetitionOptions({ path }), staleTime }),
-    queryClient.prefetchQuery({ ...getLeaderboardOptions({ path }), staleTime }),
-    queryClient.prefetchQuery({ ...listPlayersOptions({ path }), staleTime }),
-    queryClient.prefetchInfiniteQuery({ ...getMatchListOptions(competitionId), staleTime }),
+    queryClient.prefetchQuery({ ...getCompetitionOptions({ path }), staleTime: STALE_TIME_MS }),
+    queryClient.prefetchQuery({ ...getLeaderboardOptions({ path }), staleTime: STALE_TIME_MS }),
+    queryClient.prefetchQuery({ ...listPlayersOptions({ path }), staleTime: STALE_TIME_MS }),
+    queryClient.prefetchInfiniteQuery({
+      ...getMatchListOptions(competitionId),
+      staleTime: STALE_TIME_MS,
+    }),
   ]);
 }
 
@@ -38,7 +41,7 @@ export function usePrefetchCompetitions(): void {
     if (!data) return;
     const competitionIds = [...data.items]
       .sort((a, b) => Number(a.archived) - Number(b.archived))
-      .slice(0, maxCompetitionCount)
+      .slice(0, MAX_COMPETITION_COUNT)
       .map(({ id }) => id);
     const controller = new AbortController();
     void prefetchInSequence(competitionIds, controller.signal);
