@@ -6,7 +6,7 @@ import { expect, openApp, test } from "../support/test";
 
 test.use({ timezoneId: "UTC" });
 
-const ratingsPattern = /\d+ to \d+/;
+const RATINGS_PATTERN = /\d+ to \d+/;
 
 /** Opens a competition with one match on each of 1, 2, 3 and 4 March 2024. */
 async function openSeason(page: Page, system: SystemName): Promise<void> {
@@ -33,8 +33,11 @@ async function setPlayedTime(page: Page, localTime: string): Promise<void> {
 async function readRatings(page: Page): Promise<(string | undefined)[]> {
   const ratings = [];
   for (const name of ["Ben", "Ada"]) {
-    const row = page.getByLabel(new RegExp(`${name}, .*${ratingsPattern.source}`));
-    ratings.push((await row.getAttribute("aria-label"))?.match(ratingsPattern)?.[0]);
+    // The void sheet has such rows too, and is still closing on the screen underneath.
+    const row = page
+      .getByLabel(new RegExp(`${name}, .*${RATINGS_PATTERN.source}`))
+      .filter({ visible: true });
+    ratings.push((await row.getAttribute("aria-label"))?.match(RATINGS_PATTERN)?.[0]);
   }
   return ratings;
 }
