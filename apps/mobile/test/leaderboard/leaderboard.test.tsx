@@ -1,5 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
+import { getLeaderboardOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { getLeaderboard } from "@/api/generated/sdk.gen";
 import type { Competition } from "@/api/generated/types.gen";
+import { invalidateCompetition } from "@/api/invalidateCompetition";
+import { queryClient } from "@/api/queryClient";
 import { pressButton } from "../support/actions";
 import { pressControl } from "../support/pressControl";
 import { addPlayer, createLadder, submitWin, type TestUser } from "../support/factories";
@@ -17,6 +21,16 @@ async function openAfterAdaBeatsBen(system: Competition["system"]): Promise<void
   await submitWin(owner, competition, ada.id, ben.id);
   await openLeaderboard(owner, competition);
   await screen.findByText("Leader");
+}
+
+async function saveWinWhileUnfocused(): Promise<void> {
+  const { owner, competition, ada, ben } = await createLadder();
+  await openLeaderboard(owner, competition);
+  await screen.findByText("First place is open");
+  await pressButton(/Ada/);
+  await submitWin(owner, competition, ada.id, ben.id);
+  await act(() => invalidateCompetition(queryClient, competition.id));
+  await screen.findByText("Elo · 3 players · 1 match", { includeHiddenElements: true });
 }
 
 describe("Leaderboard", () => {
@@ -127,6 +141,42 @@ describe("Leaderboard", () => {
     await pullToRefresh();
 
     expect(await screen.findByText("1516")).toBeOnTheScreen();
+  });
+
+  it("keeps its ranks while another screen covers it", async () => {
+    await saveWinWhileUnfocused();
+
+    expect(screen.queryByText("Leader", { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("shows the new ranks when the covering screen closes", async () => {
+    await saveWinWhileUnfocused();
+
+    await pressButton("Back");
+
+    expect(screen.getByRole("button", { name: /^1st, Ada/ })).toBeOnTheScreen();
+  });
+
+  it("renders only the first rows of 2,000 players", async () => {
+    const { owner, competition } = await createLadder();
+    const path = { competitionId: competition.id };
+    await openLeaderboard(owner, competition);
+    await screen.findByText("Ada");
+    const { data } = await getLeaderboard({ client: owner.client, path });
+    const items = data.items.slice(0, 1).flatMap((entry) =>
+      Array.from({ length: 2000 }, (_, index) => ({
+        ...entry,
+        playerId: `${index}`,
+        name: `Player ${index}`,
+      })),
+    );
+
+    act(
+      () =>
+        void queryClient.setQueryData(getLeaderboardOptions({ path }).queryKey, { ...data, items }),
+    );
+
+    expect((await screen.findAllByText(/^Player \d+$/)).length).toBeLessThan(50);
   });
 
   it("shows a skeleton while loading", async () => {

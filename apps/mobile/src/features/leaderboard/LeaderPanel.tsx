@@ -18,46 +18,60 @@ import { RdTarget } from "./RdTarget";
 export function LeaderPanel({ entry, isOwn, onOpen, onExplainRd }: EntryProps): ReactElement {
   const isNarrow = useIsNarrow();
   const lastPlayed = formatLastPlayed(entry);
+  const games = formatCount(entry.played, "game");
+  const heading = (
+    <>
+      <Text variant="label" color="accentText">
+        {joinDetails("Leader", isOwn && "you")}
+      </Text>
+      <Text variant={getHeadingVariant(entry.name, "heading")} numberOfLines={3}>
+        {entry.name}
+      </Text>
+    </>
+  );
 
   return (
     <Pressable aria-label={describeEntry(entry, isOwn)} onPress={() => onOpen(entry)}>
       <Panel contentStyle={styles.content}>
-        {!isNarrow && <Wreath size={60} symbol="1" />}
-        <View style={styles.player}>
-          <Text variant="label" color="accentText">
-            {joinDetails("Leader", isOwn && "you")}
-          </Text>
-          <Text variant={getHeadingVariant(entry.name, "heading")} numberOfLines={3}>
-            {entry.name}
-          </Text>
-          <Text variant="meta" color="textMuted">
-            {joinDetails(formatCount(entry.played, "game"), formatRecord(entry))}
-          </Text>
-          {lastPlayed !== null && (
+        {/* Beside the rating, a long word would have to break. */}
+        {isNarrow && heading}
+        <View style={styles.row}>
+          {!isNarrow && <Wreath size={60} symbol="1" />}
+          <View style={styles.player}>
+            {!isNarrow && heading}
             <Text variant="meta" color="textMuted">
-              {lastPlayed}
+              {isNarrow
+                ? `${games}\n${formatRecord(entry)}`
+                : joinDetails(games, formatRecord(entry))}
             </Text>
-          )}
-          {entry.provisional && (
-            <View style={styles.provisional}>
-              <RdTarget onPress={() => onExplainRd(entry)}>
-                <Chip label="Provisional" />
-              </RdTarget>
-            </View>
-          )}
-        </View>
-        <View style={styles.rating}>
-          <RatingDelta change={entry.lastChange} />
-          <Text variant="numberLarge" color="accentText">
-            {formatRating(entry.rating)}
-          </Text>
-          {entry.rd !== null && (
-            <RdTarget onPress={() => onExplainRd(entry)}>
+            {lastPlayed !== null && (
               <Text variant="meta" color="textMuted">
-                {formatRd(entry.rd)}
+                {lastPlayed}
               </Text>
-            </RdTarget>
-          )}
+            )}
+            {entry.provisional && (
+              <View style={styles.provisional}>
+                <RdTarget onPress={() => onExplainRd(entry)}>
+                  <Chip label="Provisional" />
+                </RdTarget>
+              </View>
+            )}
+          </View>
+          <View style={styles.rating}>
+            <View style={isNarrow ? styles.changeBesideRating : styles.rating}>
+              <RatingDelta change={entry.lastChange} />
+              <Text variant="numberLarge" color="accentText">
+                {formatRating(entry.rating)}
+              </Text>
+            </View>
+            {entry.rd !== null && (
+              <RdTarget onPress={() => onExplainRd(entry)}>
+                <Text variant="meta" color="textMuted">
+                  {formatRd(entry.rd)}
+                </Text>
+              </RdTarget>
+            )}
+          </View>
         </View>
       </Panel>
     </Pressable>
@@ -65,9 +79,10 @@ export function LeaderPanel({ entry, isOwn, onOpen, onExplainRd }: EntryProps): 
 }
 
 const styles = StyleSheet.create({
-  content: { flexDirection: "row", alignItems: "center", gap: spacing.md, padding: 14 },
+  content: { padding: 14 },
+  row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   player: { flex: 1 },
-
   provisional: { alignSelf: "flex-start", marginTop: 6 },
+  changeBesideRating: { flexDirection: "row", alignItems: "baseline", gap: spacing.xs },
   rating: { alignItems: "flex-end" },
 });

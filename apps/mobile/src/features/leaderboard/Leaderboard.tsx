@@ -18,9 +18,11 @@ import { FirstSteps } from "./FirstSteps";
 import { LeaderboardRow, type EntryProps } from "./LeaderboardRow";
 import { LeaderPanel } from "./LeaderPanel";
 import { RdSheet } from "./RdSheet";
+import { useLastFocusedValue } from "./useLastFocusedValue";
 import { usePinnedRow } from "./usePinnedRow";
 
-const ROW_TRANSITION = LinearTransition.duration(350);
+// Outlasts the slide between tabs, during which the rows start to move.
+const ROW_TRANSITION = LinearTransition.duration(600);
 
 type LeaderboardProps = {
   competition: Competition;
@@ -31,11 +33,13 @@ type LeaderboardProps = {
 
 export function Leaderboard({
   competition,
-  entries,
+  entries: latestEntries,
   notice,
   onRefresh,
 }: LeaderboardProps): ReactElement {
   const styles = useStyles();
+  // A result is saved on another screen, so the rows wait to move until they can be seen.
+  const entries = useLastFocusedValue(latestEntries);
   const refreshControl = useRefreshControl(onRefresh);
   const [hidesProvisional, setHidesProvisional] = useState(false);
   const [explainedEntry, setExplainedEntry] = useState<LeaderboardEntry | null>(null);
@@ -63,9 +67,15 @@ export function Leaderboard({
       <Animated.FlatList
         data={rows}
         keyExtractor={({ playerId }) => playerId}
-        renderItem={({ item }) => <LeaderboardRow {...getEntryProps(item)} />}
+        renderItem={({ item }) => (
+          <View style={styles.row}>
+            <LeaderboardRow {...getEntryProps(item)} />
+          </View>
+        )}
         itemLayoutAnimation={ROW_TRANSITION}
         windowSize={7}
+        // Android's default detaches views outside the viewport, which a moving row may cross.
+        removeClippedSubviews={false}
         {...listProps}
         refreshControl={refreshControl}
         ListHeaderComponent={
@@ -148,6 +158,8 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: "center",
     justifyContent: "space-between",
   },
+  // Opaque, so that two rows stay legible while they pass each other.
+  row: { backgroundColor: colors.background },
   pinnedRow: {
     position: "absolute",
     bottom: -1,
