@@ -1,17 +1,12 @@
 import { hasRole } from "@laurel/core";
-import { router } from "expo-router";
 import { TopTabs } from "expo-router/js-top-tabs";
-import Settings from "lucide-react-native/icons/settings";
 import type { ReactElement } from "react";
 import type { Competition } from "@/api/generated/types.gen";
-import { formatCount } from "@/format/numbers";
-import { joinDetails } from "@/format/text";
 import { createThemedStyles } from "@/theme";
 import { Header } from "@/ui/Header";
-import { IconButton } from "@/ui/IconButton";
 import { Screen } from "@/ui/Screen";
 import { CompetitionGate } from "../CompetitionGate";
-import { SYSTEM_LABELS } from "../labels";
+import { CompetitionHeader } from "./CompetitionHeader";
 import { CompetitionSkeleton } from "./CompetitionSkeleton";
 import { renderFooter } from "./renderFooter";
 import { TabBar, type Tab } from "./TabBar";
@@ -41,25 +36,7 @@ function LoadedTabs({ competition }: { competition: Competition }): ReactElement
 
   return (
     <Screen
-      header={
-        <Header
-          largeTitle={competition.name}
-          subtitle={joinDetails(
-            SYSTEM_LABELS[competition.system],
-            formatCount(competition.playerCount, "player"),
-            formatCount(competition.matchCount, "match", "matches"),
-          )}
-          action={
-            isAdmin && (
-              <IconButton
-                icon={Settings}
-                label="Settings"
-                onPress={() => router.push(`/competitions/${competition.id}/settings`)}
-              />
-            )
-          }
-        />
-      }
+      header={<CompetitionHeader competition={competition} />}
       footer={renderFooter(competition)}
       isFooterAboveKeyboard={false}
     >

@@ -27,6 +27,6 @@ export function ParamSummary({ config }: { config: RatingConfig }): ReactElement
 }
 
 const styles = StyleSheet.create({
-  summary: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm },
-  param: { minWidth: "25%", paddingRight: spacing.xs },
+  summary: { flexDirection: "row", flexWrap: "wrap", rowGap: spacing.sm, columnGap: spacing.md },
+  param: { minWidth: "20%" },
 });

@@ -8,7 +8,7 @@ import {
 
 export const SUGGESTED_C = 20;
 
-export type SettledRdAdvice = { message: string; shouldSuggestC: boolean };
+type SettledRdAdvice = { message: string; shouldSuggestC: boolean };
 
 /** Null under Elo, and while a parameter is invalid. */
 export function getSettledRdAdvice(config: RatingConfig): SettledRdAdvice | null {
