@@ -30,9 +30,9 @@ const LIGHT_COLORS = {
   switchThumb: "#FFFEFB",
 };
 
-export type Colors = typeof LIGHT_COLORS;
+type Colors = typeof LIGHT_COLORS;
 export type ColorName = keyof Colors;
-export type ColorScheme = "light" | "dark";
+type ColorScheme = "light" | "dark";
 
 const DARK_COLORS: Colors = {
   background: "#0E1420",

@@ -1,11 +1,9 @@
 import type { ReactElement, ReactNode } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import { createThemedStyles, radii, spacing } from "@/theme";
-import { Pressable } from "./Pressable";
 
 type CardProps = {
-  /** Makes the whole card one button. Such a card must not contain other controls. */
-  onPress?: () => void;
+  /** Makes a screen reader read the card as one element, so it must not contain controls. */
   accessibilityLabel?: string;
   isHighlighted?: boolean;
   style?: StyleProp<ViewStyle>;
@@ -13,24 +11,17 @@ type CardProps = {
 };
 
 export function Card({
-  onPress,
   accessibilityLabel,
   isHighlighted = false,
   style,
   children,
 }: CardProps): ReactElement {
   const styles = useStyles();
-  const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
-
-  return onPress ? (
-    <Pressable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
-      {children}
-    </Pressable>
-  ) : (
+  return (
     <View
       accessible={accessibilityLabel !== undefined}
       aria-label={accessibilityLabel}
-      style={cardStyle}
+      style={[styles.card, isHighlighted && styles.highlighted, style]}
     >
       {children}
     </View>

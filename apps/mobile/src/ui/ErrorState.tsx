@@ -6,22 +6,16 @@ import { EmptyState } from "./EmptyState";
 import { ScrollContent } from "./ScrollContent";
 
 type ErrorStateProps = {
-  title?: string;
   message: string;
   onRetry: () => void;
-  isRetrying?: boolean;
+  isRetrying: boolean;
 };
 
 /** Fills a screen's body when there is nothing to show. Beside content, use a Notice. */
-export function ErrorState({
-  title = "That didn’t load",
-  message,
-  onRetry,
-  isRetrying = false,
-}: ErrorStateProps): ReactElement {
+export function ErrorState({ message, onRetry, isRetrying }: ErrorStateProps): ReactElement {
   return (
     <ScrollContent>
-      <EmptyState icon={CloudOff} title={title} message={message}>
+      <EmptyState icon={CloudOff} title="That didn’t load" message={message}>
         <Button
           label="Retry"
           variant="secondary"

@@ -13,7 +13,6 @@ type IconButtonProps = {
   onPress: () => void;
   color?: ColorName;
   badgeCount?: number;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -23,15 +22,13 @@ export function IconButton({
   onPress,
   color,
   badgeCount = 0,
-  isDisabled = false,
   style,
 }: IconButtonProps): ReactElement {
   return (
     <Pressable
       aria-label={badgeCount > 0 ? `${label}, ${badgeCount} waiting` : label}
-      disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isDisabled && styles.disabled, style]}
+      style={[styles.button, style]}
     >
       <Icon icon={icon} color={color} />
       {badgeCount > 0 && <Badge count={badgeCount} style={styles.badge} />}
@@ -46,6 +43,5 @@ const styles = StyleSheet.create({
     alignItems: "center",
     justifyContent: "center",
   },
-  disabled: { opacity: 0.4 },
   badge: { position: "absolute", top: 4, right: 2 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text as NativeText, type TextProps as NativeTextProps } from "react-native";
 import { textVariants, useColors, type ColorName, type TextVariant } from "@/theme";
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   color?: ColorName;
   align?: "left" | "center" | "right";
