@@ -5,14 +5,15 @@ import { expect, openApp, test } from "../support/test";
 test.use({ timezoneId: "Europe/Berlin", hasTouch: true });
 
 // Clocks in Berlin went forward on 30 March 2025. Locally, each match is within an hour of midnight.
-const playedTimes = ["2025-03-28T23:30:00Z", "2025-03-30T21:30:00Z", "2025-03-30T22:30:00Z"];
+const PLAYED_TIMES = ["2025-03-28T23:30:00Z", "2025-03-30T21:30:00Z", "2025-03-30T22:30:00Z"];
 
 type Position = { x: number; y: number };
 
 /** Opens a player who won three matches, and returns the chart's centre. */
 async function openChart(page: Page): Promise<Position> {
   const { owner, competition, ada, ben } = await createLadder();
-  for (const playedAt of playedTimes) await submitWin(owner, competition, ada.id, ben.id, playedAt);
+  for (const playedAt of PLAYED_TIMES)
+    await submitWin(owner, competition, ada.id, ben.id, playedAt);
   await openApp(page, owner, `/competitions/${competition.id}/player/${ada.id}`);
   await expect(page.getByText("Confirmed", { exact: true })).toHaveCount(3);
 

@@ -7,8 +7,8 @@ import type { Names } from "../support/names";
 import { failRequests, goOffline, stallRequests } from "../support/network";
 import { captureScreen, expect, openApp, test } from "../support/test";
 
-const hourMs = 60 * 60 * 1000;
-const batchSize = 1000;
+const HOUR_MS = 60 * 60 * 1000;
+const BATCH_SIZE = 1000;
 
 type History = { matchCount: number; intervalHours?: number; system?: SystemName };
 
@@ -30,7 +30,7 @@ async function openOwnPlayer(
   const opponents = await Promise.all(
     names.players.map((name) => addPlayer(owner, competition, name)),
   );
-  const lastPlayedMs = Date.now() - hourMs;
+  const lastPlayedMs = Date.now() - HOUR_MS;
 
   const matches = Array.from({ length: matchCount }, (_, index) => {
     const [ownPlacement, opponentPlacement] = getOwnPlacement(index, matchCount);
@@ -39,7 +39,7 @@ async function openOwnPlayer(
       .map(({ id }) => id);
     return {
       playedAt: new Date(
-        lastPlayedMs - (matchCount - 1 - index) * intervalHours * hourMs,
+        lastPlayedMs - (matchCount - 1 - index) * intervalHours * HOUR_MS,
       ).toISOString(),
       sides: [
         { playerIds: [competition.playerId], placement: ownPlacement },
@@ -47,18 +47,18 @@ async function openOwnPlayer(
       ],
     };
   });
-  for (let start = 0; start < matchCount; start += batchSize) {
-    const body = { matches: matches.slice(start, start + batchSize) };
+  for (let start = 0; start < matchCount; start += BATCH_SIZE) {
+    const body = { matches: matches.slice(start, start + BATCH_SIZE) };
     await submitMatchBatch({ client: owner.client, path: { competitionId: competition.id }, body });
   }
   await openApp(page, owner, `/competitions/${competition.id}/player/${competition.playerId}`);
 }
 
-const chartName = /^Rating chart/;
+const CHART_NAME = /^Rating chart/;
 
 test("player", async ({ page, names }) => {
   await openOwnPlayer(page, names, { matchCount: 52 });
-  const chart = page.getByRole("img", { name: chartName });
+  const chart = page.getByRole("img", { name: CHART_NAME });
   await expect(chart).toBeVisible();
   await captureScreen(page, "player");
 
@@ -75,16 +75,16 @@ test("player", async ({ page, names }) => {
   await captureScreen(page, "player-matches");
 });
 
-const histories: Record<string, History> = {
+const HISTORIES: Record<string, History> = {
   "one-match": { matchCount: 1 },
   "same-instant": { matchCount: 6, intervalHours: 0, system: "elo" },
   "long-history": { matchCount: 10_000, intervalHours: 4 },
 };
 
-for (const [name, history] of Object.entries(histories)) {
+for (const [name, history] of Object.entries(HISTORIES)) {
   test(`player, ${name}`, async ({ page, names }) => {
     await openOwnPlayer(page, names, history);
-    await expect(page.getByRole("img", { name: chartName })).toBeVisible();
+    await expect(page.getByRole("img", { name: CHART_NAME })).toBeVisible();
     await captureScreen(page, `player-${name}`);
   });
 }
@@ -97,7 +97,7 @@ test("player, no matches", async ({ page, names }) => {
 
 test("player, offline", async ({ page, names }) => {
   await openOwnPlayer(page, names, { matchCount: 30 });
-  await expect(page.getByRole("img", { name: chartName })).toBeVisible();
+  await expect(page.getByRole("img", { name: CHART_NAME })).toBeVisible();
   await goOffline(page);
   await page.getByRole("radio", { name: "Month" }).click();
   await captureScreen(page, "player-offline");

@@ -2,15 +2,18 @@ import { randomUUID } from "node:crypto";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import type { CompetitionInput } from "@/api/generated/types.gen";
+import * as geometryModule from "@/features/player-detail/chartGeometry";
 import { pressButton } from "../support/actions";
 import { addPlayer, createLadder, submitWin } from "../support/factories";
 import { setOnline } from "../support/network";
 import { renderApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";
 
-const january = "2025-01-15T12:00:00Z";
-const june = "2025-06-15T12:00:00Z";
-const chartLabel = /^Rating chart/;
+const JANUARY = "2025-01-15T12:00:00Z";
+const JUNE = "2025-06-15T12:00:00Z";
+const CHART_LABEL = /^Rating chart/;
+
+afterEach(() => jest.restoreAllMocks());
 
 /** Opens Ada, who beat Ben at each of `playedTimes`. */
 async function openAda(
@@ -22,16 +25,22 @@ async function openAda(
   await renderApp(owner, `/competitions/${competition.id}/player/${ada.id}`);
 }
 
+function dragToFirstPoint(): void {
+  act(() =>
+    fireGestureHandler(getByGestureTestId("rating-chart-pan"), [{ x: 100 }, { x: 50 }, { x: 0 }]),
+  );
+}
+
 describe("the summary", () => {
   it("shows rank, rating and last change", async () => {
-    await openAda([january]);
+    await openAda([JANUARY]);
 
     expect(await screen.findByLabelText("Rating 1516, up 16")).toBeOnTheScreen();
     expect(screen.getByText("1st of 2")).toBeOnTheScreen();
   });
 
   it("shows games, record, peak and streak", async () => {
-    await openAda([january, june]);
+    await openAda([JANUARY, JUNE]);
 
     expect(
       await screen.findByLabelText(
@@ -41,7 +50,7 @@ describe("the summary", () => {
   });
 
   it("explains RD on a tap on a provisional rating", async () => {
-    await openAda([january], { system: "glicko2" });
+    await openAda([JANUARY], { system: "glicko2" });
 
     await pressButton("Rating 1662, up 162, RD 290, provisional");
 
@@ -51,7 +60,7 @@ describe("the summary", () => {
 
 describe("the chart", () => {
   it("is summarized for a screen reader", async () => {
-    await openAda([january, june]);
+    await openAda([JANUARY, JUNE]);
 
     expect(
       await screen.findByLabelText(
@@ -61,32 +70,42 @@ describe("the chart", () => {
   });
 
   it("shows the point under a dragging finger", async () => {
-    await openAda([january, june]);
-    await screen.findByLabelText(chartLabel);
+    await openAda([JANUARY, JUNE]);
+    await screen.findByLabelText(CHART_LABEL);
 
-    act(() =>
-      fireGestureHandler(getByGestureTestId("rating-chart-pan"), [{ x: 100 }, { x: 50 }, { x: 0 }]),
-    );
+    dragToFirstPoint();
 
     expect(await screen.findByText("1500 · before 15 Jan 2025")).toBeOnTheScreen();
   });
 
-  it("offers no ranges for a history shorter than a month", async () => {
-    await openAda([january]);
+  it("does not compute its paths again during a drag", async () => {
+    const getChartGeometry = jest.spyOn(geometryModule, "getChartGeometry");
+    await openAda([JANUARY, JUNE]);
+    await screen.findByLabelText(CHART_LABEL);
+    expect(getChartGeometry).toHaveBeenCalled();
+    getChartGeometry.mockClear();
 
-    await screen.findByLabelText(chartLabel);
+    dragToFirstPoint();
+
+    expect(getChartGeometry).not.toHaveBeenCalled();
+  });
+
+  it("offers no ranges for a history shorter than a month", async () => {
+    await openAda([JANUARY]);
+
+    await screen.findByLabelText(CHART_LABEL);
     expect(screen.queryByRole("radio")).toBeNull();
   });
 
   it("offers no year for a history of five months", async () => {
-    await openAda([january, june]);
+    await openAda([JANUARY, JUNE]);
 
     await screen.findByRole("radio", { name: "Month" });
     expect(screen.queryByRole("radio", { name: "Year" })).toBeNull();
   });
 
   it("narrows to the chosen range", async () => {
-    await openAda([january, june]);
+    await openAda([JANUARY, JUNE]);
 
     fireEvent.press(await screen.findByRole("radio", { name: "Month" }));
 
@@ -96,30 +115,30 @@ describe("the chart", () => {
   });
 
   it("does not show another range's line for a range chosen offline", async () => {
-    await openAda([january, june]);
+    await openAda([JANUARY, JUNE]);
     const monthOption = await screen.findByRole("radio", { name: "Month" });
     setOnline(false);
 
     fireEvent.press(monthOption);
 
-    await waitFor(() => expect(screen.queryByLabelText(chartLabel)).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText(CHART_LABEL)).toBeNull());
   });
 
   it("loads on Retry after it alone failed", async () => {
     await setFault({ kind: "500", path: "/rating-history$" });
-    await openAda([january]);
+    await openAda([JANUARY]);
     await screen.findByRole("button", { name: "Retry" });
     await clearFault();
 
     await pressButton("Retry");
 
-    expect(await screen.findByLabelText(chartLabel)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(CHART_LABEL)).toBeOnTheScreen();
   });
 });
 
 describe("head to head", () => {
   it("opens an opponent", async () => {
-    await openAda([january]);
+    await openAda([JANUARY]);
 
     await pressButton("Against Ben, 1 win, 0 draws, 0 losses");
 
@@ -141,11 +160,12 @@ describe("head to head", () => {
 
 describe("recent matches", () => {
   it("loads earlier ones on request", async () => {
-    await openAda(Array.from({ length: 11 }, () => january));
+    await openAda(Array.from({ length: 11 }, () => JANUARY));
 
     await pressButton("Earlier matches");
 
-    await waitFor(() => expect(screen.getAllByLabelText(/^Confirmed match/)).toHaveLength(11));
+    // A failing toHaveLength would print every element on each poll, which takes seconds.
+    await waitFor(() => expect(screen.getAllByLabelText(/^Confirmed match/).length).toBe(11));
   });
 });
 
@@ -179,13 +199,13 @@ describe("the screen", () => {
   });
 
   it("keeps the chart while offline", async () => {
-    await openAda([january]);
-    await screen.findByLabelText(chartLabel);
+    await openAda([JANUARY]);
+    await screen.findByLabelText(CHART_LABEL);
 
     setOnline(false);
 
     expect(screen.getByText("Offline — changes need a connection")).toBeOnTheScreen();
-    expect(screen.getByLabelText(chartLabel)).toBeOnTheScreen();
+    expect(screen.getByLabelText(CHART_LABEL)).toBeOnTheScreen();
   });
 
   it("shows the gone state for an unknown player", async () => {

@@ -3,20 +3,20 @@ import { Circle, G, Line, Path, Text as SvgText } from "react-native-svg";
 import type { RatingPoint } from "@/api/generated/types.gen";
 import { formatRating } from "@/format/numbers";
 import { fonts, useColors } from "@/theme";
-import type { ChartGeometry, PlotArea } from "./chartGeometry";
+import type { ChartGeometry } from "./chartGeometry";
 import { getDateTicks } from "./chartTexts";
 
-const labelFontSize = 11;
-const maxDottedPointCount = 16;
+const LABEL_FONT_SIZE = 11;
+const MAX_DOTTED_POINT_COUNT = 16;
 
-type ChartPlotProps = { points: RatingPoint[]; plot: PlotArea; geometry: ChartGeometry };
+type ChartPlotProps = { points: RatingPoint[]; geometry: ChartGeometry };
 
 /** The part of the chart that scrubbing leaves unchanged: axes, band and line. */
-export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElement {
+export function ChartPlot({ points, geometry }: ChartPlotProps): ReactElement {
   const colors = useColors();
-  const { scaleX, scaleY, gridRatings, linePath, trendPath, bandPath } = geometry;
+  const { plot, scaleX, scaleY, gridRatings, linePath, trendPath, bandPath } = geometry;
   const lineProps = { fill: "none", stroke: colors.accentText, strokeLinejoin: "round" } as const;
-  const labelProps = { fontFamily: fonts.mono, fontSize: labelFontSize, fill: colors.textMuted };
+  const labelProps = { fontFamily: fonts.mono, fontSize: LABEL_FONT_SIZE, fill: colors.textMuted };
 
   function getTextAnchor(index: number): "start" | "middle" | "end" {
     if (index === 0) return "start";
@@ -34,7 +34,7 @@ export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElem
             y2={scaleY(rating)}
             stroke={colors.border}
           />
-          <SvgText {...labelProps} x={0} y={scaleY(rating) + labelFontSize / 3}>
+          <SvgText {...labelProps} x={0} y={scaleY(rating) + LABEL_FONT_SIZE / 3}>
             {formatRating(rating)}
           </SvgText>
         </G>
@@ -44,7 +44,7 @@ export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElem
           key={index}
           {...labelProps}
           x={scaleX(index)}
-          y={plot.bottom + 2 * labelFontSize}
+          y={plot.bottom + 2 * LABEL_FONT_SIZE}
           textAnchor={getTextAnchor(index)}
         >
           {label}
@@ -55,7 +55,7 @@ export function ChartPlot({ points, plot, geometry }: ChartPlotProps): ReactElem
         <Path {...lineProps} d={linePath} strokeWidth={1} strokeOpacity={0.3} />
       )}
       <Path {...lineProps} d={trendPath ?? linePath} strokeWidth={2} />
-      {points.length <= maxDottedPointCount &&
+      {points.length <= MAX_DOTTED_POINT_COUNT &&
         points.map(({ rating }, index) => (
           <Circle
             key={index}

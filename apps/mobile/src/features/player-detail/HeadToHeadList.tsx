@@ -8,9 +8,10 @@ import { Pressable } from "@/ui/Pressable";
 import { Section } from "@/ui/Section";
 import { Text } from "@/ui/Text";
 import { TextLink } from "@/ui/TextLink";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 
-const collapsedRowCount = 3;
-const segmentNames = ["wins", "draws", "losses"] as const;
+const COLLAPSED_ROW_COUNT = 3;
+const SEGMENT_NAMES = ["wins", "draws", "losses"] as const;
 
 type HeadToHeadListProps = { competitionId: string; opponents: HeadToHead[] };
 
@@ -18,8 +19,8 @@ export function HeadToHeadList({ competitionId, opponents }: HeadToHeadListProps
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(false);
   // A link in place of a single row would save no space.
-  const isCollapsed = !isExpanded && opponents.length > collapsedRowCount + 1;
-  const shownOpponents = isCollapsed ? opponents.slice(0, collapsedRowCount) : opponents;
+  const isCollapsed = !isExpanded && opponents.length > COLLAPSED_ROW_COUNT + 1;
+  const shownOpponents = isCollapsed ? opponents.slice(0, COLLAPSED_ROW_COUNT) : opponents;
   const recordLength = Math.max(...opponents.map((opponent) => formatRecord(opponent).length));
 
   return (
@@ -40,7 +41,7 @@ export function HeadToHeadList({ competitionId, opponents }: HeadToHeadListProps
               </Text>
             </View>
             <RecordBar record={opponent} />
-            <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+            <Text variant="meta" color="textMuted">
               {/* In a monospace font, equal lengths keep the bars aligned. */}
               {formatRecord(opponent).padStart(recordLength, "\u00A0")}
             </Text>
@@ -48,7 +49,7 @@ export function HeadToHeadList({ competitionId, opponents }: HeadToHeadListProps
         ))}
         {isCollapsed && (
           <TextLink
-            label={`Show ${opponents.length - collapsedRowCount} more opponents`}
+            label={`Show ${opponents.length - COLLAPSED_ROW_COUNT} more opponents`}
             onPress={() => setIsExpanded(true)}
           />
         )}
@@ -59,13 +60,12 @@ export function HeadToHeadList({ competitionId, opponents }: HeadToHeadListProps
 
 function RecordBar({ record }: { record: WinRecord }): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   return (
-    <View style={styles.bar}>
-      {segmentNames
-        .filter((name) => record[name] > 0)
-        .map((name) => (
-          <View key={name} style={[styles.segment, styles[name], { flexGrow: record[name] }]} />
-        ))}
+    <View style={[styles.bar, isNarrow && styles.narrowBar]}>
+      {SEGMENT_NAMES.filter((name) => record[name] > 0).map((name) => (
+        <View key={name} style={[styles.segment, styles[name], { flexGrow: record[name] }]} />
+      ))}
     </View>
   );
 }
@@ -81,6 +81,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   name: { flex: 1 },
   bar: { width: "30%", height: 6, flexDirection: "row", gap: 2 },
+  narrowBar: { width: "18%" },
   segment: { minWidth: 2, borderRadius: 1 },
   wins: { backgroundColor: colors.positive },
   draws: { backgroundColor: colors.border },

@@ -7,14 +7,14 @@ import { PlayerDetailBody } from "./PlayerDetailBody";
 import { PlayerDetailSkeleton } from "./PlayerDetailSkeleton";
 
 // Since iOS 26 a swipe from anywhere goes back by default, which would compete with scrubbing.
-const screenOptions = { fullScreenGestureEnabled: false };
+const SCREEN_OPTIONS = { fullScreenGestureEnabled: false };
 
 export function PlayerDetailScreen(): ReactElement {
   return (
     <CompetitionGate header={<Header />} skeleton={<PlayerDetailSkeleton />}>
       {(competition) => (
         <Screen header={<Header caption={competition.name} />}>
-          <Stack.Screen options={screenOptions} />
+          <Stack.Screen options={SCREEN_OPTIONS} />
           <PlayerDetailBody competition={competition} />
         </Screen>
       )}

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { radii, spacing } from "@/theme";
 import { Skeleton, SkeletonBlock } from "@/ui/Skeleton";
-import { chartHeight } from "./RatingChart";
+import { CHART_HEIGHT } from "./RatingChart";
 
 export function PlayerDetailSkeleton(): ReactElement {
   return (
@@ -14,7 +14,7 @@ export function PlayerDetailSkeleton(): ReactElement {
         </View>
         <SkeletonBlock width={80} height={46} />
       </View>
-      <SkeletonBlock height={chartHeight} radius={radii.md} />
+      <SkeletonBlock height={CHART_HEIGHT} radius={radii.md} />
       <SkeletonBlock height={64} radius={radii.md} />
       <SkeletonBlock width="30%" height={10} />
       <SkeletonBlock height={20} />

@@ -9,15 +9,16 @@ import { Text } from "@/ui/Text";
 import { describeStreak, formatStreak } from "./playerTexts";
 
 // In text-scaled points: peak and streak with all padding, and one character of a value.
-const reservedWidth = 210;
-const characterWidth = 10.5;
+const RESERVED_WIDTH = 210;
+const CHARACTER_WIDTH = 10.5;
 
 export function PlayerStats({ player }: { player: PlayerDetail }): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const { played, peak, streak } = player;
   const record = formatRecord(player);
   const games = played.toLocaleString("en-US");
-  const fitsOneRow = reservedWidth + (games + record).length * characterWidth <= width / fontScale;
+  const fitsOneRow =
+    RESERVED_WIDTH + (games + record).length * CHARACTER_WIDTH <= width / fontScale;
   const stats = [
     { label: played === 1 ? "Game" : "Games", value: games },
     { label: "W–D–L", value: record },
@@ -36,7 +37,7 @@ export function PlayerStats({ player }: { player: PlayerDetail }): ReactElement 
       style={styles.card}
     >
       {stats.map(({ label, value }, index) => (
-        <View key={label} style={fitsOneRow ? styles.rowCell : gridColumnStyles[index % 2]}>
+        <View key={label} style={fitsOneRow ? styles.rowCell : GRID_COLUMN_STYLES[index % 2]}>
           <Text variant="number" align="center">
             {value}
           </Text>
@@ -62,4 +63,4 @@ const styles = StyleSheet.create({
   wideColumn: { width: "60%" },
 });
 
-const gridColumnStyles = [styles.narrowColumn, styles.wideColumn];
+const GRID_COLUMN_STYLES = [styles.narrowColumn, styles.wideColumn];

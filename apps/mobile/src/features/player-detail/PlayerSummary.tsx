@@ -13,8 +13,8 @@ import { Text } from "@/ui/Text";
 import { formatStanding } from "./playerTexts";
 
 // In text-scaled points: the rating and the gutters, and one character of a title.
-const reservedWidth = 150;
-const titleCharacterWidth = 14;
+const RESERVED_WIDTH = 150;
+const TITLE_CHARACTER_WIDTH = 14;
 
 type PlayerSummaryProps = { player: PlayerDetail; isOwn: boolean };
 
@@ -22,7 +22,7 @@ export function PlayerSummary({ player, isOwn }: PlayerSummaryProps): ReactEleme
   const [isExplainingRd, setIsExplainingRd] = useState(false);
   const { name, rating, rd, lastChange, provisional } = player;
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = name.length * titleCharacterWidth > width / fontScale - reservedWidth;
+  const isStacked = name.length * TITLE_CHARACTER_WIDTH > width / fontScale - RESERVED_WIDTH;
   const ratingStyle = isStacked ? styles.ratingRow : styles.ratingColumn;
   const ratingLabel = joinLabelParts(
     `Rating ${formatRating(rating)}`,
@@ -38,7 +38,7 @@ export function PlayerSummary({ player, isOwn }: PlayerSummaryProps): ReactEleme
       </Text>
       <View style={styles.details}>
         {rd !== null && (
-          <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+          <Text variant="meta" color="textMuted">
             {lastChange === null ? formatRd(rd) : `${formatRd(rd)} · `}
           </Text>
         )}

@@ -8,9 +8,9 @@ import { radii, spacing } from "@/theme";
 import { InlineFallback } from "@/ui/InlineFallback";
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { SkeletonBlock } from "@/ui/Skeleton";
-import { chartHeight, RatingChart } from "./RatingChart";
+import { CHART_HEIGHT, RatingChart } from "./RatingChart";
 
-const rangeLabels: Record<HistoryRange, string> = { month: "Month", year: "Year", all: "All" };
+const RANGE_LABELS: Record<HistoryRange, string> = { month: "Month", year: "Year", all: "All" };
 
 type RatingHistoryProps = { competitionId: string; playerId: string };
 
@@ -35,14 +35,14 @@ export function RatingHistory(path: RatingHistoryProps): ReactElement {
           <RatingChart key={range} points={points} />
         ) : (
           <InlineFallback query={rangeQuery}>
-            <SkeletonBlock height={chartHeight} radius={radii.md} />
+            <SkeletonBlock height={CHART_HEIGHT} radius={radii.md} />
           </InlineFallback>
         )}
       </View>
       {ranges.length > 1 && (
         <SegmentedControl
           label="Chart range"
-          options={ranges.map((value) => ({ value, label: rangeLabels[value] }))}
+          options={ranges.map((value) => ({ value, label: RANGE_LABELS[value] }))}
           value={range}
           onChange={setChosenRange}
         />
@@ -53,6 +53,6 @@ export function RatingHistory(path: RatingHistoryProps): ReactElement {
 
 const styles = StyleSheet.create({
   history: { gap: spacing.sm },
-  chart: { minHeight: chartHeight, justifyContent: "center" },
+  chart: { minHeight: CHART_HEIGHT, justifyContent: "center" },
   outdated: { opacity: 0.5 },
 });

@@ -8,7 +8,7 @@ import { InlineFallback } from "@/ui/InlineFallback";
 import { Section } from "@/ui/Section";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 
-const pageSize = 10;
+const PAGE_SIZE = 10;
 
 type RecentMatchesProps = { competitionId: string; playerId: string };
 
@@ -16,7 +16,9 @@ export function RecentMatches({
   competitionId,
   playerId,
 }: RecentMatchesProps): ReactElement | null {
-  const query = useInfiniteQuery(getMatchListOptions(competitionId, { playerId, limit: pageSize }));
+  const query = useInfiniteQuery(
+    getMatchListOptions(competitionId, { playerId, limit: PAGE_SIZE }),
+  );
   const matches = query.data?.pages.flatMap(({ items }) => items);
   const loadNextPage = () => void query.fetchNextPage();
   if (matches?.length === 0) return null;

@@ -3,14 +3,15 @@ import { area, line } from "d3-shape";
 import type { RatingPoint } from "@/api/generated/types.gen";
 
 // Keeps a run of draws from filling the chart with noise, and the gridlines on whole numbers.
-const minRatingSpan = 40;
-const gridlineCount = 4;
-const minDensePointCount = 150;
-const trendRadius = 4;
+const MIN_RATING_SPAN = 40;
+const GRIDLINE_COUNT = 4;
+const MIN_DENSE_POINT_COUNT = 150;
+const TREND_RADIUS = 4;
 
-export type PlotArea = { left: number; right: number; top: number; bottom: number };
+type PlotArea = { left: number; right: number; top: number; bottom: number };
 
 export type ChartGeometry = {
+  plot: PlotArea;
   /** Maps a point's index to x. */
   scaleX: ScaleLinear<number, number>;
   /** Maps a rating to y. */
@@ -29,13 +30,13 @@ function getRatingDomain(points: RatingPoint[]): [number, number] {
   const lowest = Math.min(...ratings);
   const highest = Math.max(...ratings);
   const lowestRd = Math.min(...points.map(({ rd }) => rd ?? 0));
-  const padding = Math.max(lowestRd, (minRatingSpan - (highest - lowest)) / 2);
+  const padding = Math.max(lowestRd, (MIN_RATING_SPAN - (highest - lowest)) / 2);
   return [lowest - padding, highest + padding];
 }
 
 function getMovingAverage(points: RatingPoint[]): RatingPoint[] {
   return points.map((point, index) => {
-    const neighbours = points.slice(Math.max(0, index - trendRadius), index + trendRadius + 1);
+    const neighbours = points.slice(Math.max(0, index - TREND_RADIUS), index + TREND_RADIUS + 1);
     const ratingSum = neighbours.reduce((sum, { rating }) => sum + rating, 0);
     return { ...point, rating: ratingSum / neighbours.length };
   });
@@ -60,22 +61,24 @@ export function getChartGeometry(points: RatingPoint[], plot: PlotArea): ChartGe
 
   // A reduced history alternates between highs and lows, and a second pass removes that ripple.
   const trend =
-    points.length < minDensePointCount ? null : getMovingAverage(getMovingAverage(points));
+    points.length < MIN_DENSE_POINT_COUNT ? null : getMovingAverage(getMovingAverage(points));
 
   return {
+    plot,
     scaleX,
     scaleY,
-    gridRatings: scaleY.ticks(gridlineCount),
+    gridRatings: scaleY.ticks(GRIDLINE_COUNT),
     linePath: drawLine(points) ?? "",
     trendPath: trend && drawLine(trend),
     bandPath: drawBand(trend ?? points),
   };
 }
 
-/** The index of the highest rating after a match. The point at index 0 precedes every match. */
-export function findPeakIndex(points: RatingPoint[]): number {
+/** The index of the highest rating. Null if only index 0, which precedes every match, has it. */
+export function findPeakIndex(points: RatingPoint[]): number | null {
   const ratings = points.map(({ rating }) => rating);
-  return ratings.lastIndexOf(Math.max(...ratings.slice(1)));
+  const peakIndex = ratings.lastIndexOf(Math.max(...ratings));
+  return peakIndex > 0 ? peakIndex : null;
 }
 
 export function findNearestIndex({ scaleX }: ChartGeometry, x: number): number {

@@ -6,14 +6,14 @@ import { formatRating, formatRd } from "@/format/numbers";
 import { joinDetails } from "@/format/text";
 
 // Beyond this, a day and month alone could be mistaken for another year's.
-const maxDayCountWithoutYear = 300;
+const MAX_DAY_COUNT_WITHOUT_YEAR = 300;
 
-export type DateTick = { index: number; label: string };
+type DateTick = { index: number; label: string };
 
 /** Longer labels get fewer ticks, so that they never touch on a narrow screen. */
 function getTickStyle(dayCount: number): { pattern: string; tickCount: number } {
   if (dayCount === 0) return { pattern: "HH:mm", tickCount: 4 };
-  if (dayCount <= maxDayCountWithoutYear) return { pattern: "d MMM", tickCount: 4 };
+  if (dayCount <= MAX_DAY_COUNT_WITHOUT_YEAR) return { pattern: "d MMM", tickCount: 4 };
   return { pattern: "MMM yyyy", tickCount: 3 };
 }
 

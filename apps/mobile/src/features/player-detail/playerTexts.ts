@@ -3,7 +3,7 @@ import { formatCount, formatOrdinal } from "@/format/numbers";
 
 type Streak = NonNullable<PlayerDetail["streak"]>;
 
-const outcomeTexts = {
+const OUTCOME_TEXTS = {
   win: { initial: "W", plural: "wins" },
   draw: { initial: "D", plural: "draws" },
   loss: { initial: "L", plural: "losses" },
@@ -20,10 +20,10 @@ export function formatStanding({
 }
 
 export function formatStreak({ outcome, length }: Streak): string {
-  return `${outcomeTexts[outcome].initial}${length}`;
+  return `${OUTCOME_TEXTS[outcome].initial}${length}`;
 }
 
 /** The screen-reader form of formatStreak. */
 export function describeStreak({ outcome, length }: Streak): string {
-  return `Streak of ${formatCount(length, outcome, outcomeTexts[outcome].plural)}`;
+  return `Streak of ${formatCount(length, outcome, OUTCOME_TEXTS[outcome].plural)}`;
 }
