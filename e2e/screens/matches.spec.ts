@@ -5,7 +5,7 @@ import { failRequests, goOffline, stallRequests } from "../support/network";
 import { getButton } from "../support/results";
 import { captureScreen, expect, openApp, test } from "../support/test";
 
-const matchListUrl = /\/v1\/.*\/matches(\?|$)/;
+const MATCH_LIST_URL = /\/v1\/.*\/matches(\?|$)/;
 
 test("matches, as an admin", async ({ page, names }) => {
   const club = await createClub(names, { system: "glicko2" });
@@ -67,17 +67,17 @@ test("matches, as a member, with teams and many sides", async ({ page, names }) 
 
 test("matches, loading, failed and empty", async ({ page, names }) => {
   const club = await createClub(names);
-  await stallRequests(page, matchListUrl);
+  await stallRequests(page, MATCH_LIST_URL);
   await openApp(page, club.owner, `${club.url}/matches`);
   await expect(page.getByRole("tab", { name: "Matches" })).toBeVisible();
   await captureScreen(page, "matches-loading");
 
-  await failRequests(page, matchListUrl);
+  await failRequests(page, MATCH_LIST_URL);
   await page.reload();
   await expect(getButton(page, "Retry")).toBeVisible();
   await captureScreen(page, "matches-error");
 
-  await page.unroute(matchListUrl);
+  await page.unroute(MATCH_LIST_URL);
   await getButton(page, "Retry").click();
   await expect(page.getByText("No matches yet")).toBeVisible();
   await captureScreen(page, "matches-empty");

@@ -10,14 +10,14 @@ import {
 } from "./factories";
 import type { Names } from "./names";
 
-export interface Club {
+export type Club = {
   owner: TestUser;
   member: TestUser;
   competition: Competition;
   /** The owner's player, then those of `Names.players`. The first of those is the member's. */
   playerIds: string[];
   url: string;
-}
+};
 
 export async function createClub(
   names: Names,

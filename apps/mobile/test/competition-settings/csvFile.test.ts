@@ -1,6 +1,6 @@
 import { createCsvFile } from "@/features/competition-settings/csvFile";
 
-const input = {
+const INPUT = {
   competitionName: "Chess",
   kind: "matches",
   csv: "Name",
@@ -8,11 +8,11 @@ const input = {
 } as const;
 
 it("restores a byte order mark that decoding dropped", () => {
-  expect(createCsvFile(input).content).toBe("\uFEFFName");
+  expect(createCsvFile(INPUT).content).toBe("\uFEFFName");
 });
 
 it("adds no second byte order mark", () => {
-  expect(createCsvFile({ ...input, csv: "\uFEFFName" }).content).toBe("\uFEFFName");
+  expect(createCsvFile({ ...INPUT, csv: "\uFEFFName" }).content).toBe("\uFEFFName");
 });
 
 it.each([
@@ -21,5 +21,5 @@ it.each([
   ["Échecs 将棋", "Échecs-将棋-matches-2026-01-08.csv"],
   ["???", "matches-2026-01-08.csv"],
 ])("names the export of %j %s", (competitionName, expectedName) => {
-  expect(createCsvFile({ ...input, competitionName }).name).toBe(expectedName);
+  expect(createCsvFile({ ...INPUT, competitionName }).name).toBe(expectedName);
 });

@@ -10,6 +10,17 @@ import { pullToRefresh } from "../support/pullToRefresh";
 import { clearFault, setFault } from "../support/server";
 import { createConfirmedMatch, createPendingMatch, openMatches } from "./matchActions";
 
+async function openLongList(matchCount: number): Promise<void> {
+  const ladder = await createLadder();
+  const sides = [ladder.ada, ladder.ben].map(({ id }, score) => ({ playerIds: [id], score }));
+  await submitMatchBatch({
+    client: ladder.owner.client,
+    path: { competitionId: ladder.competition.id },
+    body: { matches: Array.from({ length: matchCount }, () => ({ sides })) },
+  });
+  await openMatches(ladder);
+}
+
 describe("the list", () => {
   it("says what to do when there is no match", async () => {
     await openMatches(await createLadder());
@@ -62,15 +73,7 @@ describe("the list", () => {
   });
 
   it("offers Retry when the next page fails", async () => {
-    const ladder = await createLadder();
-    const sides = [ladder.ada, ladder.ben].map(({ id }, score) => ({ playerIds: [id], score }));
-    const body = { matches: Array.from({ length: 51 }, () => ({ sides })) };
-    await submitMatchBatch({
-      client: ladder.owner.client,
-      path: { competitionId: ladder.competition.id },
-      body,
-    });
-    await openMatches(ladder);
+    await openLongList(51);
     await screen.findByText("Today");
     await setFault({ kind: "500", path: "/matches$" });
 
@@ -78,6 +81,14 @@ describe("the list", () => {
 
     expect(await screen.findByText("Something went wrong on our side.")).toBeOnTheScreen();
     expect(screen.getByText("Retry")).toBeOnTheScreen();
+  });
+
+  it("renders only the first cards of a long page", async () => {
+    await openLongList(50);
+
+    const cards = await screen.findAllByLabelText(/^Confirmed match/);
+
+    expect(cards.length).toBeLessThan(20);
   });
 
   it("collapses a long match", async () => {

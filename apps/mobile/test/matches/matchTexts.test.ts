@@ -53,6 +53,12 @@ describe("formatStatusNote", () => {
     expect(formatStatusNote(match, "Cy")).toBe("Withdrawn by Ada");
   });
 
+  it("does not shorten “Deleted player” to a first name", () => {
+    const match = createMatch({ status: "rejected", reviewedBy: createActor("Deleted player") });
+
+    expect(formatStatusNote(match, "Cy")).toBe("Rejected by Deleted player");
+  });
+
   it("has no note for an approved match", () => {
     expect(formatStatusNote(createMatch({ reviewedBy: createActor("Cy") }), "Cy")).toBeNull();
   });

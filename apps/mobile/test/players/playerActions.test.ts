@@ -3,7 +3,7 @@ import { listPlayerActions, type PlayerAction } from "@/features/players/playerA
 import type { RosterPlayer } from "@/features/players/roster";
 import { buildInvitation, buildPlayer } from "./factories";
 
-const players = {
+const PLAYERS = {
   "an unlinked player": buildPlayer("Ada"),
   "an invited player": buildPlayer("Ada", { invitation: buildInvitation("ada") }),
   "a deactivated player": buildPlayer("Ada", { active: false }),
@@ -20,7 +20,7 @@ function listActions(role: Role, player: RosterPlayer, archived = false): Player
   return listPlayerActions({ playerId: "Maya", role, archived }, player);
 }
 
-it.each<[Role, keyof typeof players, PlayerAction[]]>([
+it.each<[Role, keyof typeof PLAYERS, PlayerAction[]]>([
   ["owner", "an admin", ["rename", "demote", "deactivate", "remove"]],
   ["admin", "an unlinked player", ["invite", "rename", "deactivate"]],
   ["admin", "an invited player", ["revoke", "rename", "deactivate"]],
@@ -30,7 +30,7 @@ it.each<[Role, keyof typeof players, PlayerAction[]]>([
   ["admin", "the owner", []],
   ["member", "an unlinked player", []],
 ])("offers role %s, for %s, the actions %j", (role, playerKey, expectedActions) => {
-  expect(listActions(role, players[playerKey])).toEqual(expectedActions);
+  expect(listActions(role, PLAYERS[playerKey])).toEqual(expectedActions);
 });
 
 it.each<[Role, PlayerAction[]]>([
@@ -42,7 +42,7 @@ it.each<[Role, PlayerAction[]]>([
 });
 
 it("still offers revoking in an archived competition", () => {
-  expect(listActions("owner", players["an invited player"], true)).toEqual(["revoke"]);
+  expect(listActions("owner", PLAYERS["an invited player"], true)).toEqual(["revoke"]);
 });
 
 it("still offers leaving in an archived competition", () => {

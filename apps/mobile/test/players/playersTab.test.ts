@@ -63,6 +63,16 @@ describe("the roster", () => {
     expect(screen.getByLabelText(`Maya Chen, you, Owner, @${owner.username}`)).toBeOnTheScreen();
   });
 
+  it("renders only the first rows of a long roster", async () => {
+    const { owner, competition } = await createLadder();
+    for (let index = 0; index < 60; index++) await addPlayer(owner, competition, `Guest ${index}`);
+    await openPlayers(owner, competition);
+
+    const names = await screen.findAllByText(/^Guest/);
+
+    expect(names.length).toBeLessThan(30);
+  });
+
   it("opens a player from their row", async () => {
     await openLadder();
 
@@ -281,7 +291,7 @@ describe("inviting", () => {
   it("invites onto a player from their action sheet", async () => {
     const { email, username } = await createUser({ displayName: "Ada Okafor" });
     await openLadder();
-    await chooseAction("Ada", /^Invite to this player/);
+    await chooseAction("Ada", /^Invite their account/);
 
     await sendInvitation(email);
 
@@ -311,7 +321,7 @@ describe("inviting", () => {
     const { playerId, email, username } = await addMember(owner, competition);
     await removePlayer({ client: owner.client, path: { competitionId: competition.id, playerId } });
     await openPlayers(owner, competition);
-    await chooseAction("Ada", /^Invite to this player/);
+    await chooseAction("Ada", /^Invite their account/);
     await sendInvitation(email);
 
     await pressButton("Choose “New player”");

@@ -4,7 +4,7 @@ import { findDuplicate } from "@/features/result-entry/preview/findDuplicate";
 import { getPreviewHighlight } from "@/features/result-entry/preview/previewTexts";
 import { createActor, createMatch, createSide } from "../support/matchObjects";
 
-const standings = Object.entries({ Ada: 1500, Ben: 1510, Cy: 1700, Dee: 1505 }).map(
+const STANDINGS = Object.entries({ Ada: 1500, Ben: 1510, Cy: 1700, Dee: 1505 }).map(
   ([playerId, rating]) => ({
     playerId,
     rating,
@@ -20,11 +20,11 @@ function createInput(placements: Record<string, number>): MatchInput {
   };
 }
 
-function previewResult(placements: Record<string, number>, leaderboard = standings): PreviewSide[] {
+function previewResult(placements: Record<string, number>, leaderboard = STANDINGS): PreviewSide[] {
   return computePreview({
     config: { system: "elo", params: {} },
     match: createInput(placements),
-    ratings: standings.filter(({ playerId }) => playerId in placements),
+    ratings: STANDINGS.filter(({ playerId }) => playerId in placements),
     leaderboard,
     getName: (playerId) => playerId,
   });

@@ -175,6 +175,18 @@ describe("the picker", () => {
     expect(await findButton(/^Side 2: Tomás/)).toBeOnTheScreen();
   });
 
+  it("renders only the first rows of a long roster", async () => {
+    const ladder = await createLadder();
+    for (let index = 0; index < 60; index++) {
+      await addPlayer(ladder.owner, ladder.competition, `Guest ${index}`);
+    }
+    await openForm(ladder);
+
+    await pressButton("All players");
+
+    expect(screen.getAllByLabelText(/^Guest \d+, 1500/).length).toBeLessThan(30);
+  });
+
   it("lets an admin add a player to the side", async () => {
     await openForm(await createLadder());
     await pressButton(/^Side 1/);

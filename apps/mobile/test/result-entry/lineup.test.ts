@@ -8,8 +8,8 @@ import { getNextPlacement } from "@/features/result-entry/placements";
 import { createMatch, createSide } from "../support/matchObjects";
 import { createValues } from "./createValues";
 
-const singles = getExpectedLineup("individual", undefined);
-const doubles = getExpectedLineup("team", undefined);
+const SINGLES = getExpectedLineup("individual", undefined);
+const DOUBLES = getExpectedLineup("team", undefined);
 
 function getTeamsAfterTaps(playerIds: string[], lineup: Lineup): string[][] {
   const values = playerIds.reduce(
@@ -21,23 +21,23 @@ function getTeamsAfterTaps(playerIds: string[], lineup: Lineup): string[][] {
 
 describe("togglePlayer", () => {
   it("adds a side for a third player", () => {
-    expect(getTeamsAfterTaps(["A", "B", "C"], singles)).toEqual([["A"], ["B"], ["C"]]);
+    expect(getTeamsAfterTaps(["A", "B", "C"], SINGLES)).toEqual([["A"], ["B"], ["C"]]);
   });
 
   it("lets a chosen player fill an empty side too", () => {
-    expect(getTeamsAfterTaps(["A", "A"], singles)).toEqual([["A"], ["A"]]);
+    expect(getTeamsAfterTaps(["A", "A"], SINGLES)).toEqual([["A"], ["A"]]);
   });
 
   it("takes a chosen player off once the sides are full", () => {
-    expect(getTeamsAfterTaps(["A", "B", "A"], singles)).toEqual([[], ["B"]]);
+    expect(getTeamsAfterTaps(["A", "B", "A"], SINGLES)).toEqual([[], ["B"]]);
   });
 
   it("removes the side of a player who is taken off a match of many sides", () => {
-    expect(getTeamsAfterTaps(["A", "B", "C", "B"], singles)).toEqual([["A"], ["C"]]);
+    expect(getTeamsAfterTaps(["A", "B", "C", "B"], SINGLES)).toEqual([["A"], ["C"]]);
   });
 
   it("fills one team before the next", () => {
-    expect(getTeamsAfterTaps(["A", "B", "C", "D"], doubles)).toEqual([
+    expect(getTeamsAfterTaps(["A", "B", "C", "D"], DOUBLES)).toEqual([
       ["A", "B"],
       ["C", "D"],
     ]);

@@ -7,33 +7,33 @@ import {
 import { createMatch, createSide } from "../support/matchObjects";
 import { createValues } from "./createValues";
 
-const rules: ResultRules = {
+const RULES: ResultRules = {
   mode: "individual",
   eligiblePlayerIds: new Set(["Ada", "Ben"]),
   isCorrection: false,
 };
-const teams = [["Ada"], ["Ben"]];
+const TEAMS = [["Ada"], ["Ben"]];
 
 function getFirstIssue(
   values: ResultValues,
   overrides: Partial<ResultRules> = {},
 ): string | undefined {
-  const issue = createResultSchema({ ...rules, ...overrides }).safeParse(values).error?.issues[0];
+  const issue = createResultSchema({ ...RULES, ...overrides }).safeParse(values).error?.issues[0];
   return issue && `${issue.path.join(".")}: ${issue.message}`;
 }
 
 it("reads a decimal comma and a negative score", () => {
-  const { match } = createResultSchema(rules).parse(
-    createValues(teams, [], { scores: ["2,5", "-3"] }),
+  const { match } = createResultSchema(RULES).parse(
+    createValues(TEAMS, [], { scores: ["2,5", "-3"] }),
   );
 
   expect(match.sides.map(({ score }) => score)).toEqual([2.5, -3]);
 });
 
 it("leaves out scores that were typed before a switch to placements", () => {
-  const values = createValues(teams, [1, 2], { entryMode: "placement", scores: ["1", "9"] });
+  const values = createValues(TEAMS, [1, 2], { entryMode: "placement", scores: ["1", "9"] });
 
-  expect(createResultSchema(rules).parse(values).match).toEqual({
+  expect(createResultSchema(RULES).parse(values).match).toEqual({
     sides: [
       { playerIds: ["Ada"], placement: 1 },
       { playerIds: ["Ben"], placement: 2 },
@@ -42,25 +42,25 @@ it("leaves out scores that were typed before a switch to placements", () => {
 });
 
 it.each([
-  ["sides.0.placement: Choose who won", createValues(teams)],
-  ["sides.0.score: Enter a score", createValues(teams, [], { scores: ["", ""] })],
-  ["sides.1.score: Enter the score as a number", createValues(teams, [], { scores: ["1", "1-"] })],
+  ["sides.0.placement: Choose who won", createValues(TEAMS)],
+  ["sides.0.score: Enter a score", createValues(TEAMS, [], { scores: ["", ""] })],
+  ["sides.1.score: Enter the score as a number", createValues(TEAMS, [], { scores: ["1", "1-"] })],
   [
     "playedAt: The played time can't be in the future",
-    createValues(teams, [1, 2], { playedAt: new Date(3000, 0) }),
+    createValues(TEAMS, [1, 2], { playedAt: new Date(3000, 0) }),
   ],
 ])("reports %j", (expected, values) => {
   expect(getFirstIssue(values)).toBe(expected);
 });
 
 it("reports a missing reporter apart from the sides' own errors", () => {
-  expect(getFirstIssue(createValues(teams, [1, 2]), { requiredPlayerId: "Cy" })).toBe(
+  expect(getFirstIssue(createValues(TEAMS, [1, 2]), { requiredPlayerId: "Cy" })).toBe(
     "lineup: You can only enter matches you played in",
   );
 });
 
 it("requires a reason for a correction", () => {
-  expect(getFirstIssue(createValues(teams, [1, 2]), { isCorrection: true })).toBe(
+  expect(getFirstIssue(createValues(TEAMS, [1, 2]), { isCorrection: true })).toBe(
     "reason: Give a reason",
   );
 });
@@ -70,7 +70,7 @@ describe("prefilled values", () => {
   const match = createMatch({ sides, scoreOrder: "ascending" });
 
   it("reproduce the original in a correction", () => {
-    expect(createResultSchema(rules).parse(getCorrectionValues(match)).match).toEqual({
+    expect(createResultSchema(RULES).parse(getCorrectionValues(match)).match).toEqual({
       playedAt: "2024-03-08T12:00:00.000Z",
       scoreOrder: "ascending",
       sides: [
@@ -82,7 +82,7 @@ describe("prefilled values", () => {
 
   it("hold only the players for a rematch", () => {
     expect(getCopiedValues(match)).toEqual(
-      createValues(teams, [], { scores: ["", ""], scoreOrder: "ascending" }),
+      createValues(TEAMS, [], { scores: ["", ""], scoreOrder: "ascending" }),
     );
   });
 

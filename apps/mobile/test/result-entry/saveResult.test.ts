@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { listMatches, updatePlayer } from "@/api/generated/sdk.gen";
+import { listMatches, updateCompetition, updatePlayer } from "@/api/generated/sdk.gen";
 import { fillField, pressButton } from "../support/actions";
 import { addMember, createLadder, submitMatch, submitWin } from "../support/factories";
 import { findButton } from "../support/findButton";
@@ -52,6 +52,18 @@ describe("the preview", () => {
     await pressButton("Preview ratings");
 
     expect(await screen.findByLabelText("Ada, 1516 to 1531, up 15, stays 1st")).toBeOnTheScreen();
+  });
+
+  it("uses a rating system that changed after the form was opened", async () => {
+    const ladder = await createLadder();
+    await openForm(ladder);
+    await chooseWin("Ada", "Ben");
+    const path = { competitionId: ladder.competition.id };
+    await updateCompetition({ client: ladder.owner.client, path, body: { system: "glicko2" } });
+
+    await pressButton("Preview ratings");
+
+    expect(await screen.findByLabelText(/^Ada, 1500 to 1662, up 162/)).toBeOnTheScreen();
   });
 
   it("rates a back-dated result at its time, without ranks", async () => {

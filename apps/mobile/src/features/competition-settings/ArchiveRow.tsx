@@ -9,8 +9,12 @@ import { ListRow } from "@/ui/ListRow";
 import { RowSpinner } from "@/ui/RowSpinner";
 import { showErrorToast, showSuccessToast } from "@/ui/Toast";
 
-const archiveRow = { icon: Archive, title: "Archive", subtitle: "Read-only until you restore it." };
-const restoreRow = {
+const ARCHIVE_ROW = {
+  icon: Archive,
+  title: "Archive",
+  subtitle: "Read-only until you restore it.",
+};
+const RESTORE_ROW = {
   icon: ArchiveRestore,
   title: "Restore",
   subtitle: "Open it for results again.",
@@ -32,7 +36,7 @@ export function ArchiveRow({ competition }: { competition: Competition }): React
 
   return (
     <ListRow
-      {...(competition.archived ? restoreRow : archiveRow)}
+      {...(competition.archived ? RESTORE_ROW : ARCHIVE_ROW)}
       action={isPending && <RowSpinner />}
       isDisabled={isPending}
       requiresConnection

@@ -9,7 +9,7 @@ import { RowSpinner } from "@/ui/RowSpinner";
 import { showErrorToast } from "@/ui/Toast";
 import { createCsvFile, type ExportKind } from "./csvFile";
 
-const requestsByKind = { leaderboard: exportLeaderboard, matches: exportMatches };
+const REQUESTS_BY_KIND = { leaderboard: exportLeaderboard, matches: exportMatches };
 
 type ExportRowProps = {
   competition: Competition;
@@ -21,7 +21,7 @@ type ExportRowProps = {
 export function ExportRow({ competition, kind, title, subtitle }: ExportRowProps): ReactElement {
   const { shareFile } = useServices();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => requestsByKind[kind]({ path: { competitionId: competition.id } }),
+    mutationFn: () => REQUESTS_BY_KIND[kind]({ path: { competitionId: competition.id } }),
   });
 
   function exportFile(): void {

@@ -1,7 +1,7 @@
 import { getLocalDayKey } from "@/format/dates";
 import type { SharedFile } from "@/services/types";
 
-const byteOrderMark = "\uFEFF";
+const BYTE_ORDER_MARK = "\uFEFF";
 
 export type ExportKind = "leaderboard" | "matches";
 
@@ -19,6 +19,6 @@ export function createCsvFile({
     name: `${[...words, kind, getLocalDayKey(exportedAt)].join("-")}.csv`,
     mimeType: "text/csv",
     // Spreadsheets need the mark to read UTF-8, and decoding a response may have dropped it.
-    content: csv.startsWith(byteOrderMark) ? csv : byteOrderMark + csv,
+    content: csv.startsWith(BYTE_ORDER_MARK) ? csv : BYTE_ORDER_MARK + csv,
   };
 }

@@ -12,10 +12,10 @@ import { radii, sizes, spacing } from "@/theme";
 import { Card } from "@/ui/Card";
 import { Pressable } from "@/ui/Pressable";
 import { Text } from "@/ui/Text";
-import { isStruckThrough } from "./matchTexts";
+import { getStatusLabel, isStruckThrough } from "./matchTexts";
 import { ParticipantLine } from "./ParticipantLine";
 import { collapseParticipants, describeParticipant, listParticipants } from "./participants";
-import { getStatusLabel, StatusChip } from "./StatusChip";
+import { StatusChip } from "./StatusChip";
 
 type MatchCardProps = {
   match: Match;
@@ -74,7 +74,7 @@ export function MatchCard({
       />
       <View style={styles.header}>
         <View aria-hidden style={styles.caption}>
-          <Text variant="meta" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+          <Text variant="meta" color="textMuted" numberOfLines={2}>
             {captionText}
           </Text>
         </View>

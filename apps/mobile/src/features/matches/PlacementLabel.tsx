@@ -3,8 +3,8 @@ import { useWindowDimensions } from "react-native";
 import { formatOrdinal } from "@/format/numbers";
 import { Text } from "@/ui/Text";
 
-const columnWidth = 30;
-const maxFontScale = 1.5;
+const COLUMN_WIDTH = 30;
+const MAX_FONT_SCALE = 1.5;
 
 type PlacementLabelProps = {
   /** Null leaves the column empty, for a team's further members. */
@@ -19,8 +19,8 @@ export function PlacementLabel({ placement, isMuted = false }: PlacementLabelPro
     <Text
       variant="meta"
       color={placement === 1 && !isMuted ? "accentText" : "textMuted"}
-      maxFontSizeMultiplier={maxFontScale}
-      style={{ minWidth: columnWidth * Math.min(fontScale, maxFontScale) }}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={{ minWidth: COLUMN_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) }}
     >
       {placement === null ? "" : formatOrdinal(placement)}
     </Text>

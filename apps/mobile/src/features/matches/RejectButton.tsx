@@ -11,11 +11,11 @@ type RejectButtonProps = Pick<ButtonProps, "isCompact" | "isDisabled" | "style">
   label: "Reject" | "Withdraw";
 };
 
-const successMessages = { Reject: "Result rejected", Withdraw: "Result withdrawn" };
+const SUCCESS_MESSAGES = { Reject: "Result rejected", Withdraw: "Result withdrawn" };
 
 export function RejectButton({ match, label, ...buttonProps }: RejectButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
-  const rejection = useStatusChange(match.id, successMessages[label]);
+  const rejection = useStatusChange(match.id, SUCCESS_MESSAGES[label]);
 
   async function rejectResult(): Promise<void> {
     await rejection.mutateAsync({ status: "rejected" });

@@ -1,7 +1,7 @@
 import { canEnterResults, hasRole } from "@laurel/core";
 import type { Competition, Match } from "@/api/generated/types.gen";
 
-export type MatchPermissions = {
+type MatchPermissions = {
   canReview: boolean;
   canWithdraw: boolean;
   canVoid: boolean;

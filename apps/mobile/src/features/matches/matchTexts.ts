@@ -1,13 +1,21 @@
-import type { Actor, Match } from "@/api/generated/types.gen";
+import { DELETED_PLAYER_NAME } from "@laurel/core";
+import type { Actor, Match, MatchStatus } from "@/api/generated/types.gen";
 import { formatRelativeDateTime } from "@/format/dates";
 import { formatCount, formatNumber } from "@/format/numbers";
 import { formatList, getFirstName } from "@/format/text";
 
 /** What a saved match and a previewed one have in common. */
-export type NamedSide = { placement: number; score: number | null; members: { name: string }[] };
+type NamedSide = { placement: number; score: number | null; members: { name: string }[] };
 
-const maxListedNameCount = 3;
-const maxFullNamesLength = 28;
+const MAX_LISTED_NAME_COUNT = 3;
+const MAX_FULL_NAMES_LENGTH = 28;
+
+const STATUS_LABELS: Record<MatchStatus, string> = {
+  pending: "Pending",
+  confirmed: "Confirmed",
+  rejected: "Rejected",
+  voided: "Voided",
+};
 
 export function sortByPlacement<Side extends { placement: number }>(sides: Side[]): Side[] {
   return [...sides].sort((a, b) => a.placement - b.placement);
@@ -16,19 +24,23 @@ export function sortByPlacement<Side extends { placement: number }>(sides: Side[
 /** "Ada, Ben and Cy", or "Ada, Ben and 4 others". */
 export function formatNames(members: { name: string }[]): string {
   const names = members.map(({ name }) => name);
-  if (names.length <= maxListedNameCount) return formatList(names);
-  const listedNames = names.slice(0, maxListedNameCount - 1);
+  if (names.length <= MAX_LISTED_NAME_COUNT) return formatList(names);
+  const listedNames = names.slice(0, MAX_LISTED_NAME_COUNT - 1);
   return formatList([...listedNames, formatCount(names.length - listedNames.length, "other")]);
 }
 
+function shortenName(name: string): string {
+  return name === DELETED_PLAYER_NAME ? name : getFirstName(name);
+}
+
 export function formatFirstNames(members: { name: string }[]): string {
-  return formatNames(members.map(({ name }) => ({ name: getFirstName(name) })));
+  return formatNames(members.map(({ name }) => ({ name: shortenName(name) })));
 }
 
 /** Falls back to first names when the full ones would crowd a sentence. */
 function formatShortNames(members: { name: string }[]): string {
   const fullNames = formatNames(members);
-  return fullNames.length <= maxFullNamesLength ? fullNames : formatFirstNames(members);
+  return fullNames.length <= MAX_FULL_NAMES_LENGTH ? fullNames : formatFirstNames(members);
 }
 
 /** "11–8". Null unless exactly two sides have scores. */
@@ -68,12 +80,13 @@ export function formatSummary({ sides, playedAt }: Match, now = new Date()): str
 
 /** "you", or the actor's first name. */
 export function formatActor(actor: Actor, ownPlayerId: string): string {
-  return actor.playerId === ownPlayerId ? "you" : getFirstName(actor.name);
+  return actor.playerId === ownPlayerId ? "you" : shortenName(actor.name);
 }
 
 /** The server stores a withdrawal as a rejection by whoever entered the match. */
-export function isWithdrawn({ status, enteredBy, reviewedBy }: Match): boolean {
-  return status === "rejected" && reviewedBy?.playerId === enteredBy.playerId;
+export function getStatusLabel({ status, enteredBy, reviewedBy }: Match): string {
+  const isWithdrawn = status === "rejected" && reviewedBy?.playerId === enteredBy.playerId;
+  return isWithdrawn ? "Withdrawn" : STATUS_LABELS[status];
 }
 
 export function isStruckThrough({ status }: Match): boolean {
@@ -86,6 +99,5 @@ export function formatStatusNote(match: Match, ownPlayerId: string): string | nu
     return `Voided by ${formatActor(match.voidedBy, ownPlayerId)}: ${match.voidReason}`;
   }
   if (match.status !== "rejected" || !match.reviewedBy) return null;
-  const verb = isWithdrawn(match) ? "Withdrawn" : "Rejected";
-  return `${verb} by ${formatActor(match.reviewedBy, ownPlayerId)}`;
+  return `${getStatusLabel(match)} by ${formatActor(match.reviewedBy, ownPlayerId)}`;
 }

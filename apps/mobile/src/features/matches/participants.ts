@@ -13,8 +13,8 @@ export type Participant = SideMember & {
   isFirstOfSide: boolean;
 };
 
-const maxExpandedCount = 4;
-const collapsedCount = 3;
+const MAX_EXPANDED_COUNT = 4;
+const COLLAPSED_COUNT = 3;
 
 /** Everyone in the match, best placement first. */
 export function listParticipants({ sides }: Match): Participant[] {
@@ -35,11 +35,11 @@ export function collapseParticipants(
   participants: Participant[],
   focusPlayerId: string,
 ): Participant[] {
-  if (participants.length <= maxExpandedCount) return participants;
+  if (participants.length <= MAX_EXPANDED_COUNT) return participants;
 
-  const leaders = participants.slice(0, collapsedCount);
+  const leaders = participants.slice(0, COLLAPSED_COUNT);
   const focused = participants
-    .slice(collapsedCount)
+    .slice(COLLAPSED_COUNT)
     .find(({ playerId }) => playerId === focusPlayerId);
   return focused ? [...leaders, { ...focused, isFirstOfSide: true }] : leaders;
 }

@@ -12,9 +12,9 @@ import { playSuccessHaptic } from "@/ui/haptics";
 import { Notice } from "@/ui/Notice";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
-import { playerNameFieldProps, playerNameSchema } from "./playerNameField";
+import { PLAYER_NAME_FIELD_PROPS, playerNameSchema } from "./playerNameField";
 
-const maxListedNameCount = 3;
+const MAX_LISTED_NAME_COUNT = 3;
 
 type AddPlayersSheetProps = { competitionId: string; onClose: () => void };
 
@@ -31,7 +31,7 @@ export function AddPlayersSheet(props: AddPlayersSheetProps): ReactElement {
 }
 
 function describeAddedNames(names: string[]): string {
-  const listedNames = names.slice(-maxListedNameCount).map(getFirstName);
+  const listedNames = names.slice(-MAX_LISTED_NAME_COUNT).map(getFirstName);
   const earlierCount = names.length - listedNames.length;
   return `Added ${formatList(earlierCount > 0 ? [...listedNames, `${earlierCount} more`] : listedNames)}`;
 }
@@ -60,7 +60,7 @@ function AddPlayersForm({ competitionId, onClose }: AddPlayersSheetProps): React
     <>
       <TextField
         ref={nameInput}
-        {...playerNameFieldProps}
+        {...PLAYER_NAME_FIELD_PROPS}
         {...bindTextField(form, "name")}
         placeholder={addedNames.length > 0 ? "Next name" : undefined}
         returnKeyType="next"

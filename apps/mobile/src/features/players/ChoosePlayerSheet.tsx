@@ -10,7 +10,7 @@ import { SearchField } from "@/ui/SearchField";
 import { SheetFrame } from "@/ui/SheetFrame";
 import { Text } from "@/ui/Text";
 import { NoPlayerFound } from "./NoPlayerFound";
-import { maxCountWithoutSearch, searchPlayers } from "./searchPlayers";
+import { MAX_COUNT_WITHOUT_SEARCH, searchPlayers } from "./searchPlayers";
 
 type ChoosePlayerSheetProps = {
   title: string;
@@ -24,7 +24,7 @@ type ChoosePlayerSheetProps = {
 };
 
 export function ChoosePlayerSheet({ onClose, ...listProps }: ChoosePlayerSheetProps): ReactElement {
-  const hasSearch = listProps.players.length > maxCountWithoutSearch;
+  const hasSearch = listProps.players.length > MAX_COUNT_WITHOUT_SEARCH;
   return (
     <SheetFrame isFullHeight={hasSearch} onClose={onClose}>
       <PlayerChoices {...listProps} hasSearch={hasSearch} />

@@ -2,18 +2,13 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Player } from "@/api/generated/types.gen";
-import { formatCount, formatRating } from "@/format/numbers";
-import { joinDetails } from "@/format/text";
 import { Icon } from "@/ui/Icon";
 import { ListRow } from "@/ui/ListRow";
 import { ChoosePlayerSheet } from "./ChoosePlayerSheet";
 import { InviteSheet } from "./InviteSheet";
+import { describeStanding } from "./roster";
 
 type InviteFlowProps = { competitionId: string; unlinkedPlayers: Player[]; onClose: () => void };
-
-function describeStanding({ rating, played, active }: Player): string {
-  return joinDetails(formatRating(rating), formatCount(played, "game"), !active && "deactivated");
-}
 
 /** Asks first which unlinked player the invitee is, so that nobody ends up with two players. */
 export function InviteFlow({

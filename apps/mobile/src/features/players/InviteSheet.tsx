@@ -14,7 +14,7 @@ import { Text } from "@/ui/Text";
 import { TextField } from "@/ui/TextField";
 import { showSuccessToast } from "@/ui/Toast";
 
-const schema = z.object({
+const inviteSchema = z.object({
   emailOrUsername: z.string().trim().min(1, "Enter an e-mail address or a username"),
 });
 
@@ -56,7 +56,7 @@ function InviteForm({
   const queryClient = useQueryClient();
   const { form, submit, submitError } = useApiForm({
     initialValues: { emailOrUsername: "" },
-    schema,
+    schema: inviteSchema,
     onSubmit: async ({ emailOrUsername }) => {
       const body = { emailOrUsername, playerId: player?.id };
       const { data: invitation } = await inviteUser({ path: { competitionId }, body });

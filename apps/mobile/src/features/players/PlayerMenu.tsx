@@ -5,7 +5,7 @@ import type { Competition } from "@/api/generated/types.gen";
 import { FullBleed } from "@/ui/FullBleed";
 import { ListRow } from "@/ui/ListRow";
 import { Sheet } from "@/ui/Sheet";
-import { actionRows } from "./actionRows";
+import { ACTION_ROWS } from "./actionRows";
 import { InviteSheet } from "./InviteSheet";
 import { LeaveSheet } from "./LeaveSheet";
 import { listPlayerActions, type PlayerAction } from "./playerActions";
@@ -76,7 +76,7 @@ export function PlayerMenu({
         {actions.map((action, index) => (
           <ListRow
             key={action}
-            {...actionRows[action]}
+            {...ACTION_ROWS[action]}
             hasDivider={index < actions.length - 1}
             requiresConnection
             onPress={() => runAction(action)}

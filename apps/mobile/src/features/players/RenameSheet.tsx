@@ -9,7 +9,7 @@ import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { showSuccessToast } from "@/ui/Toast";
-import { playerNameFieldProps, playerNameSchema } from "./playerNameField";
+import { PLAYER_NAME_FIELD_PROPS, playerNameSchema } from "./playerNameField";
 
 type RenameSheetProps = { competitionId: string; player: Player; onClose: () => void };
 
@@ -41,7 +41,7 @@ function RenameForm({ competitionId, player, onClose }: RenameSheetProps): React
   return (
     <>
       <TextField
-        {...playerNameFieldProps}
+        {...PLAYER_NAME_FIELD_PROPS}
         {...bindTextField(form, "name")}
         hasCounter
         returnKeyType="done"

@@ -18,7 +18,7 @@ import { PlayerRow } from "./PlayerRow";
 import { buildRosterItems, isInvitable, type RosterItem, type RosterPlayer } from "./roster";
 import { RosterButtons } from "./RosterButtons";
 import { RosterHint } from "./RosterHint";
-import { maxCountWithoutSearch } from "./searchPlayers";
+import { MAX_COUNT_WITHOUT_SEARCH } from "./searchPlayers";
 import { useRosterChanges } from "./useRosterChanges";
 
 type RosterListProps = {
@@ -45,7 +45,7 @@ export function RosterList({
   const changes = useRosterChanges(competition.id);
   const refreshControl = useRefreshControl(onRefresh);
   const canAddPlayers = hasRole(competition.role, "admin") && !competition.archived;
-  const hasSearch = players.length > maxCountWithoutSearch;
+  const hasSearch = players.length > MAX_COUNT_WITHOUT_SEARCH;
 
   function renderItem({ item }: { item: RosterItem }): ReactElement {
     const isSaving = item.id === changes.pendingRowId;

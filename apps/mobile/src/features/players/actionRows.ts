@@ -10,11 +10,11 @@ import UserMinus from "lucide-react-native/icons/user-minus";
 import type { ListRowProps } from "@/ui/ListRow";
 import type { PlayerAction } from "./playerActions";
 
-export const actionRows: Record<PlayerAction, ListRowProps> = {
+export const ACTION_ROWS: Record<PlayerAction, ListRowProps> = {
   invite: {
     icon: Send,
-    title: "Invite to this player",
-    subtitle: "Links an account. The rating stays.",
+    title: "Invite their account",
+    subtitle: "They keep their rating and matches.",
   },
   revoke: { icon: MailX, title: "Revoke invitation" },
   rename: { icon: Pencil, title: "Rename" },

@@ -2,7 +2,7 @@ import { canManagePlayer } from "@laurel/core";
 import type { Competition } from "@/api/generated/types.gen";
 import { isInvitable, type RosterPlayer } from "./roster";
 
-const playerActions = [
+const PLAYER_ACTIONS = [
   "invite",
   "revoke",
   "rename",
@@ -15,7 +15,7 @@ const playerActions = [
   "leave",
 ] as const;
 
-export type PlayerAction = (typeof playerActions)[number];
+export type PlayerAction = (typeof PLAYER_ACTIONS)[number];
 
 /** Lists what the signed-in user may do to `player`, in the order of the action sheet. */
 export function listPlayerActions(
@@ -40,5 +40,5 @@ export function listPlayerActions(
     remove: canEdit && isLinked && !isOwn,
     leave: isOwn && player.role !== "owner",
   };
-  return playerActions.filter((action) => isAllowed[action]);
+  return PLAYER_ACTIONS.filter((action) => isAllowed[action]);
 }

@@ -4,7 +4,7 @@ import type { TextFieldProps } from "@/ui/TextField";
 
 export const playerNameSchema = z.object({ name: z.string().regex(/\S/, "Enter a name") });
 
-export const playerNameFieldProps = {
+export const PLAYER_NAME_FIELD_PROPS = {
   label: "Name",
   autoFocus: true,
   autoCapitalize: "words",

@@ -1,5 +1,7 @@
 import { DELETED_PLAYER_NAME } from "@laurel/core";
 import type { Invitation, Player } from "@/api/generated/types.gen";
+import { formatCount, formatRating } from "@/format/numbers";
+import { joinDetails } from "@/format/text";
 import { searchPlayers } from "./searchPlayers";
 
 export type RosterPlayer = Player & {
@@ -28,6 +30,10 @@ export function isInvitable({ userId, invitation, name }: RosterPlayer): boolean
 export function describeAccount({ username, invitation }: RosterPlayer): string {
   if (invitation) return `Invitation sent to @${invitation.invitee.username}`;
   return username === null ? "No account" : `@${username}`;
+}
+
+export function describeStanding({ rating, played, active }: Player): string {
+  return joinDetails(formatRating(rating), formatCount(played, "game"), !active && "deactivated");
 }
 
 function createSection(label: string, items: RosterItem[]): RosterItem[] {

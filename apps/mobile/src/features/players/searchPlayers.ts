@@ -1,7 +1,7 @@
 import { getNameKey } from "@laurel/core";
 
 /** Up to this many players fit on a screen, so a search field would only be in the way. */
-export const maxCountWithoutSearch = 8;
+export const MAX_COUNT_WITHOUT_SEARCH = 8;
 
 function getSearchKey(text: string): string {
   return getNameKey(text)

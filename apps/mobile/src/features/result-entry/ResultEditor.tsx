@@ -17,14 +17,14 @@ import { SideList } from "./form/SideList";
 import { isLineupComplete, togglePlayer } from "./lineup";
 import { PlayerPicker, type PickerTarget } from "./picker/PlayerPicker";
 import { PreviewSheet } from "./preview/PreviewSheet";
-import { lineupErrorPath, type ResultDraft } from "./resultSchema";
+import { LINEUP_ERROR_PATH, type ResultDraft } from "./resultSchema";
 import type { ResultValues } from "./resultValues";
 import { useExpectedLineup } from "./useExpectedLineup";
 import { useResultForm } from "./useResultForm";
 import { useResultSaver } from "./useResultSaver";
 import { useRoster } from "./useRoster";
 
-const entryModeOptions = [
+const ENTRY_MODE_OPTIONS = [
   { value: "placement", label: "By placement" },
   { value: "score", label: "By score" },
 ];
@@ -101,7 +101,7 @@ export function ResultEditor({
         <>
           <FieldError
             message={
-              getError(lineupErrorPath) ??
+              getError(LINEUP_ERROR_PATH) ??
               (hasHiddenErrors ? "Check what is marked in red" : undefined)
             }
           />
@@ -112,12 +112,12 @@ export function ResultEditor({
       <ScrollContent ref={scrollRef}>
         {original && (
           <Notice
-            message={`Saved as “${formatSummary(original)}”. Nothing changes until you confirm.`}
+            message={`Correcting “${formatSummary(original)}”. Nothing changes until you confirm.`}
           />
         )}
         <SegmentedControl
           label="Way of entry"
-          options={entryModeOptions}
+          options={ENTRY_MODE_OPTIONS}
           value={values.entryMode}
           onChange={(entryMode) => setField("entryMode", entryMode)}
         />
@@ -164,7 +164,7 @@ export function ResultEditor({
       )}
       {draft && (
         <PreviewSheet
-          competition={competition}
+          competitionId={competition.id}
           draft={draft}
           original={original}
           playersById={roster.playersById}

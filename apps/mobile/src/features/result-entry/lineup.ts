@@ -1,18 +1,18 @@
 import { normalizePlacements, type Mode } from "@laurel/core";
 import type { Match } from "@/api/generated/types.gen";
-import { emptySide, type ResultValues, type SideValues } from "./resultValues";
+import { EMPTY_SIDE, type ResultValues, type SideValues } from "./resultValues";
 
 /** The shape that the next match probably has. It guides entry and never restricts it. */
 export type Lineup = { isTeamMode: boolean; teamSize: number; hasManySides: boolean };
 
-const defaultTeamSize = 2;
+const DEFAULT_TEAM_SIZE = 2;
 
 export function getExpectedLineup(mode: Mode, lastMatch: Match | undefined): Lineup {
   const isTeamMode = mode === "team";
   const sideSizes = lastMatch?.sides.map(({ members }) => members.length) ?? [];
   return {
     isTeamMode,
-    teamSize: isTeamMode ? Math.max(defaultTeamSize, ...sideSizes) : 1,
+    teamSize: isTeamMode ? Math.max(DEFAULT_TEAM_SIZE, ...sideSizes) : 1,
     hasManySides: sideSizes.length > 2,
   };
 }
@@ -36,7 +36,7 @@ export function isLineupComplete(sides: SideValues[], lineup: Lineup): boolean {
 }
 
 export function addSide(values: ResultValues): ResultValues {
-  return { ...values, sides: [...values.sides, emptySide], scores: [...values.scores, ""] };
+  return { ...values, sides: [...values.sides, EMPTY_SIDE], scores: [...values.scores, ""] };
 }
 
 /** Closes the gap that the side leaves in the placements. */

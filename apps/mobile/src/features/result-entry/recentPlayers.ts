@@ -4,7 +4,7 @@ import { getFirstName } from "@/format/text";
 
 export type RecentPlayer = { id: string; name: string; shortName: string };
 
-const maxRecentCount = 10;
+const MAX_RECENT_COUNT = 10;
 
 function compareText(a: string, b: string): number {
   if (a === b) return 0;
@@ -27,7 +27,7 @@ export function sortByRecency(players: Player[], ownPlayerId: string): Player[] 
 /** The first of `sortedPlayers`. A first name is enough unless someone else on the roster has it. */
 export function getRecentPlayers(sortedPlayers: Player[]): RecentPlayer[] {
   const firstNames = sortedPlayers.map(({ name }) => getFirstName(name));
-  return sortedPlayers.slice(0, maxRecentCount).map(({ id, name }) => {
+  return sortedPlayers.slice(0, MAX_RECENT_COUNT).map(({ id, name }) => {
     const firstName = getFirstName(name);
     const isUnique = firstNames.indexOf(firstName) === firstNames.lastIndexOf(firstName);
     return { id, name, shortName: isUnique ? firstName : name };

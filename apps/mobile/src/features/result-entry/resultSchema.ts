@@ -11,12 +11,12 @@ export type ResultDraft = { match: MatchInput; reason: string };
 export type ResultRules = Omit<MatchRules, "now"> & { isCorrection: boolean };
 
 /** The form's path for an error about all sides. Formik keeps each side's errors under "sides". */
-export const lineupErrorPath = "lineup";
+export const LINEUP_ERROR_PATH = "lineup";
 
 /** Maps a field path from core or the server to the form's. */
 export function getFormPath(path: string): string {
   const matchPath = path.replace(/^match\./, "");
-  return matchPath === "sides" ? lineupErrorPath : matchPath;
+  return matchPath === "sides" ? LINEUP_ERROR_PATH : matchPath;
 }
 
 function getSideDrafts({ entryMode, sides, scores }: ResultValues): SideDraft[] {

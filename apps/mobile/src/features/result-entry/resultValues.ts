@@ -2,7 +2,7 @@ import { hasRole, type ScoreOrder } from "@laurel/core";
 import type { Competition, Match } from "@/api/generated/types.gen";
 import { isStruckThrough } from "@/features/matches/matchTexts";
 
-export type EntryMode = "placement" | "score";
+type EntryMode = "placement" | "score";
 export type SideValues = { playerIds: string[]; placement: number | null };
 
 export type ResultValues = {
@@ -17,9 +17,9 @@ export type ResultValues = {
   reason: string;
 };
 
-export const emptySide: SideValues = { playerIds: [], placement: null };
+export const EMPTY_SIDE: SideValues = { playerIds: [], placement: null };
 
-const defaultCorrectionReason = "Entered incorrectly";
+const DEFAULT_CORRECTION_REASON = "Entered incorrectly";
 
 function getEntryStyle(order: ScoreOrder | null): Pick<ResultValues, "entryMode" | "scoreOrder"> {
   return { entryMode: order ? "score" : "placement", scoreOrder: order ?? "descending" };
@@ -40,10 +40,10 @@ function getMatchValues(match: Match): ResultValues {
 
 /** A member reports only their own matches, so their player is preselected. */
 export function getNewValues({ role, playerId, lastScoreOrder }: Competition): ResultValues {
-  const firstSide = hasRole(role, "admin") ? emptySide : { ...emptySide, playerIds: [playerId] };
+  const firstSide = hasRole(role, "admin") ? EMPTY_SIDE : { ...EMPTY_SIDE, playerIds: [playerId] };
   return {
     ...getEntryStyle(lastScoreOrder),
-    sides: [firstSide, emptySide],
+    sides: [firstSide, EMPTY_SIDE],
     scores: ["", ""],
     playedAt: null,
     reason: "",
@@ -51,7 +51,7 @@ export function getNewValues({ role, playerId, lastScoreOrder }: Competition): R
 }
 
 export function getCorrectionValues(original: Match, reason = ""): ResultValues {
-  return { ...getMatchValues(original), reason: reason || defaultCorrectionReason };
+  return { ...getMatchValues(original), reason: reason || DEFAULT_CORRECTION_REASON };
 }
 
 /**

@@ -3,7 +3,7 @@ import type { Match, Player } from "@/api/generated/types.gen";
 import { listParticipants } from "@/features/matches/participants";
 import { getRecentPlayers, sortByRecency, type RecentPlayer } from "./recentPlayers";
 
-export type Roster = {
+type Roster = {
   playersById: ReadonlyMap<string, Player>;
   /** Those who may be entered, most recent first. */
   eligiblePlayers: Player[];

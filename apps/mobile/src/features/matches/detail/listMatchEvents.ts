@@ -1,11 +1,10 @@
 import type { Actor, Match } from "@/api/generated/types.gen";
-import { isWithdrawn } from "../matchTexts";
+import { getStatusLabel } from "../matchTexts";
 
 export type MatchEvent = { title: string; time: string; note?: string | null };
 
 function getReviewVerb(match: Match): string {
-  if (match.status !== "rejected") return "Approved";
-  return isWithdrawn(match) ? "Withdrawn" : "Rejected";
+  return match.status === "rejected" ? getStatusLabel(match) : "Approved";
 }
 
 /** Who entered, reviewed and voided the match, oldest first. */

@@ -96,7 +96,6 @@ export function MatchList({
       <FlatList
         data={items}
         keyExtractor={({ key }) => key}
-
         renderItem={renderItem}
         windowSize={7}
         onEndReached={() => {

@@ -1,9 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import { useState, type ReactElement } from "react";
-
 import type { Competition } from "@/api/generated/types.gen";
 import { useCompetition } from "@/features/competitions/useCompetition";
-
 import { SegmentedControl } from "@/ui/SegmentedControl";
 import { NoMatches, NoPendingMatches } from "./EmptyMatchList";
 import { MatchList } from "./MatchList";

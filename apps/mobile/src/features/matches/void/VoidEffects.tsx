@@ -12,15 +12,15 @@ import { TextLink } from "@/ui/TextLink";
 import { formatRankChange } from "../formatRankChange";
 import { RatingChangeSkeleton } from "../RatingChangeSkeleton";
 
-const initialRowCount = 8;
-const rowsPerStep = 50;
+const INITIAL_ROW_COUNT = 8;
+const ROWS_PER_STEP = 50;
 
 type VoidEffectsProps = { competitionId: string; matchId: string };
 
 /** Everyone whose rating or rank a void would change. */
 export function VoidEffects({ competitionId, matchId }: VoidEffectsProps): ReactElement {
   const isOnline = useIsOnline();
-  const [rowCount, setRowCount] = useState(initialRowCount);
+  const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { data, error, isFetching, refetch } = useQuery({
     ...getVoidPreviewOptions({ path: { competitionId, matchId } }),
     gcTime: 0,
@@ -54,8 +54,8 @@ export function VoidEffects({ competitionId, matchId }: VoidEffectsProps): React
       ))}
       {hiddenCount > 0 && (
         <TextLink
-          label={`Show ${formatCount(Math.min(hiddenCount, rowsPerStep), "more player")}`}
-          onPress={() => setRowCount(rowCount + rowsPerStep)}
+          label={`Show ${formatCount(Math.min(hiddenCount, ROWS_PER_STEP), "more player")}`}
+          onPress={() => setRowCount(rowCount + ROWS_PER_STEP)}
         />
       )}
     </View>

@@ -1,43 +1,37 @@
 import { LIMITS } from "@laurel/core";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { z } from "zod";
 import { useApiForm } from "@/api/useApiForm";
 import { spacing } from "@/theme";
 import { bindTextField } from "@/ui/bindTextField";
 import { Button } from "@/ui/Button";
+import { useReportDirty } from "@/ui/FormSheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { reasonSchema } from "./reasonSchema";
 
-const schema = z.object({ reason: reasonSchema });
+const voidSchema = z.object({ reason: reasonSchema });
 
 type VoidFormProps = {
   onVoid: (reason: string) => Promise<void>;
   onCorrect: (reason: string) => void;
   onCancel: () => void;
-  onDirtyChange: (isDirty: boolean) => void;
 };
 
-export function VoidForm({
-  onVoid,
-  onCorrect,
-  onCancel,
-  onDirtyChange,
-}: VoidFormProps): ReactElement {
+export function VoidForm({ onVoid, onCorrect, onCancel }: VoidFormProps): ReactElement {
   const { form, submit, submitError } = useApiForm({
     initialValues: { reason: "" },
-    schema,
+    schema: voidSchema,
     onSubmit: ({ reason }) => onVoid(reason),
   });
-
-  useEffect(() => onDirtyChange(form.dirty), [onDirtyChange, form.dirty]);
+  useReportDirty(form.dirty);
 
   return (
     <View style={styles.form}>
       <TextField
         label="Reason"
-        placeholder="Such as “Entered twice”"
+        placeholder="e.g. entered twice"
         maxLength={LIMITS.voidReasonLength}
         returnKeyType="done"
         {...bindTextField(form, "reason")}

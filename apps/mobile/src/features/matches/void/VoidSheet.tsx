@@ -1,10 +1,10 @@
 import { router } from "expo-router";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Match } from "@/api/generated/types.gen";
 import { useCompetitionId } from "@/features/competitions/useCompetitionId";
+import { FormSheet } from "@/ui/FormSheet";
 import { SectionLabel } from "@/ui/SectionLabel";
-import { Sheet } from "@/ui/Sheet";
 import { formatSummary } from "../matchTexts";
 import { useStatusChange } from "../useStatusChange";
 import { VoidEffects } from "./VoidEffects";
@@ -15,7 +15,6 @@ type VoidSheetProps = { match: Match; onClose: () => void };
 export function VoidSheet({ match, onClose }: VoidSheetProps): ReactElement {
   const competitionId = useCompetitionId();
   const voiding = useStatusChange(match.id, "Match voided");
-  const [hasReason, setHasReason] = useState(false);
 
   async function voidMatch(reason: string): Promise<void> {
     await voiding.mutateAsync({ status: "voided", reason });
@@ -31,24 +30,16 @@ export function VoidSheet({ match, onClose }: VoidSheetProps): ReactElement {
   }
 
   return (
-    <Sheet
+    <FormSheet
       title="Void this match?"
       message={`${formatSummary(match)}. Ratings will be as if it had never been entered.`}
-      isDismissible={!hasReason}
       onClose={onClose}
-      footer={
-        <VoidForm
-          onVoid={voidMatch}
-          onCorrect={openCorrection}
-          onCancel={onClose}
-          onDirtyChange={setHasReason}
-        />
-      }
+      footer={<VoidForm onVoid={voidMatch} onCorrect={openCorrection} onCancel={onClose} />}
     >
       <View>
         <SectionLabel>What changes</SectionLabel>
         <VoidEffects competitionId={competitionId} matchId={match.id} />
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { radii, sizes, spacing } from "@/theme";
 import { Skeleton, SkeletonBlock } from "@/ui/Skeleton";
 
-const pillWidths = [72, 84, 64, 76, 120];
+const PILL_WIDTHS = [72, 84, 64, 76, 120];
 
 export function FormSkeleton(): ReactElement {
   return (
@@ -12,7 +12,7 @@ export function FormSkeleton(): ReactElement {
       <SkeletonBlock height={92} radius={radii.md} />
       <SkeletonBlock height={92} radius={radii.md} />
       <View style={styles.pills}>
-        {pillWidths.map((width) => (
+        {PILL_WIDTHS.map((width) => (
           <SkeletonBlock key={width} width={width} height={sizes.touchTarget} radius={radii.full} />
         ))}
       </View>

@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from "react";
 import { createThemedStyles, radii, spacing } from "@/theme";
 import { Pressable, type PressableProps } from "@/ui/Pressable";
 
-export const boxSize = { minWidth: 72, minHeight: 60 };
-export const compactBoxSize = { minWidth: 72, minHeight: 44 };
+export const BOX_SIZE = { minWidth: 72, minHeight: 60 };
+export const COMPACT_BOX_SIZE = { minWidth: 72, minHeight: 44 };
 
 type ResultBoxProps = Omit<PressableProps, "children"> & {
   isSelected: boolean;
@@ -24,7 +24,7 @@ export function ResultBox({
       {...props}
       style={[
         styles.box,
-        isCompact ? compactBoxSize : boxSize,
+        isCompact ? COMPACT_BOX_SIZE : BOX_SIZE,
         isSelected && styles.selected,
         style,
       ]}

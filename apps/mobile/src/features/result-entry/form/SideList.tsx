@@ -4,7 +4,6 @@ import type { Player } from "@/api/generated/types.gen";
 import { formatNames } from "@/features/matches/matchTexts";
 import { spacing } from "@/theme";
 import { FieldError } from "@/ui/FieldError";
-
 import { removeSide } from "../lineup";
 import { getFinalPlacements, getNextPlacement, setPlacement, setPlacements } from "../placements";
 import type { ResultForm } from "../useResultForm";

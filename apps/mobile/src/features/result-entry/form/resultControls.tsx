@@ -76,7 +76,7 @@ export function PlacementButton({
       {isPlaced ? (
         <Text variant="number">{ordinal}</Text>
       ) : (
-        <Text variant="meta" color="textMuted" maxFontSizeMultiplier={1.5}>
+        <Text variant="meta" color="textMuted">
           {ordinal}?
         </Text>
       )}

@@ -4,9 +4,9 @@ import { useRef, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import type { Competition, Player } from "@/api/generated/types.gen";
+import { describeStanding } from "@/features/players/roster";
 import { searchPlayers } from "@/features/players/searchPlayers";
-import { formatCount, formatRating } from "@/format/numbers";
-import { joinDetails, joinLabelParts } from "@/format/text";
+import { joinLabelParts } from "@/format/text";
 import { spacing } from "@/theme";
 import { Avatar } from "@/ui/Avatar";
 import { Chip } from "@/ui/Chip";
@@ -54,7 +54,7 @@ export function PlayerSearch({
   function renderPlayer({ item: player }: { item: Player }): ReactElement {
     const sideIndex = findSideIndex(sides, player.id);
     const sideLabel = sideIndex !== -1 && `Side ${sideIndex + 1}`;
-    const subtitle = joinDetails(formatRating(player.rating), formatCount(player.played, "game"));
+    const subtitle = describeStanding(player);
     return (
       <ListRow
         variant="person"
@@ -86,7 +86,7 @@ export function PlayerSearch({
         renderItem={renderPlayer}
         windowSize={7}
         keyboardShouldPersistTaps="handled"
-
+        keyboardDismissMode="on-drag"
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.md }}
         ListEmptyComponent={
           <Text color="textMuted" style={styles.empty}>

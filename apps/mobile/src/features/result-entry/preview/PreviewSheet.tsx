@@ -1,7 +1,7 @@
 import { getParticipantIds } from "@laurel/core";
 import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, type ReactElement } from "react";
-import type { Competition, Match, Player } from "@/api/generated/types.gen";
+import type { Match, Player } from "@/api/generated/types.gen";
 import { RatingChangeSkeleton } from "@/features/matches/RatingChangeSkeleton";
 import { useIsOnline } from "@/services/network";
 import { radii } from "@/theme";
@@ -19,11 +19,11 @@ import { PreviewNotices } from "./PreviewNotices";
 import { PreviewPanel } from "./PreviewPanel";
 import { PreviewRows } from "./PreviewRows";
 
-const maxSkeletonRowCount = 6;
-const refetchIntervalMs = 5000;
+const MAX_SKELETON_ROW_COUNT = 6;
+const REFETCH_INTERVAL_MS = 5000;
 
 type PreviewSheetProps = {
-  competition: Competition;
+  competitionId: string;
   draft: ResultDraft;
   /** The match that the draft corrects. */
   original: Match | undefined;
@@ -33,7 +33,7 @@ type PreviewSheetProps = {
 };
 
 export function PreviewSheet({
-  competition,
+  competitionId,
   draft,
   original,
   playersById,
@@ -48,13 +48,13 @@ export function PreviewSheet({
     queryKey: ["resultPreview", matchId, match],
     queryFn: async () => {
       // An earlier attempt may have failed only in its response. The ratings then include it.
-      if (hasAttempted && (await isMatchSaved(competition.id, matchId))) return "alreadySaved";
-      return fetchPreviewData(competition.id, match, original);
+      if (hasAttempted && (await isMatchSaved(competitionId, matchId))) return "alreadySaved";
+      return fetchPreviewData(competitionId, match, original);
     },
     gcTime: 0,
     // The opponent may be entering the same result at this moment.
     refetchInterval: ({ state }) =>
-      state.data && !saver.isSaving && !saver.error ? refetchIntervalMs : false,
+      state.data && !saver.isSaving && !saver.error ? REFETCH_INTERVAL_MS : false,
   });
   const previewData = data === "alreadySaved" ? undefined : data;
 
@@ -64,6 +64,7 @@ export function PreviewSheet({
 
   function renderContent(): ReactElement {
     if (previewData) {
+      const { competition } = previewData;
       const sides = computePreview({
         ...previewData,
         config: competition,
@@ -87,7 +88,7 @@ export function PreviewSheet({
       const message = `The preview didn’t load. ${error.message}`;
       return <Notice tone="error" message={message} onRetry={() => void refetch()} />;
     }
-    const rowCount = Math.min(getParticipantIds(match).length, maxSkeletonRowCount);
+    const rowCount = Math.min(getParticipantIds(match).length, MAX_SKELETON_ROW_COUNT);
     return (
       <>
         <SkeletonBlock height={145} radius={radii.md} />
@@ -99,10 +100,7 @@ export function PreviewSheet({
   return (
     <Sheet
       isDismissible={!saver.isSaving}
-      // Android's back button calls this even while the sheet is not dismissible.
-      onClose={() => {
-        if (!saver.isSaving) onClose();
-      }}
+      onClose={onClose}
       footer={
         <>
           <SubmitErrorNotice error={saver.error} onRetry={() => saver.save(draft)} />

@@ -1,9 +1,22 @@
 import { getParticipantIds } from "@laurel/core";
 import { ApiError } from "@/api/ApiError";
-import { getLeaderboard, getMatch, getRatings, listMatches } from "@/api/generated/sdk.gen";
-import type { LeaderboardEntry, Match, MatchInput, PlayerRating } from "@/api/generated/types.gen";
+import {
+  getCompetition,
+  getLeaderboard,
+  getMatch,
+  getRatings,
+  listMatches,
+} from "@/api/generated/sdk.gen";
+import type {
+  Competition,
+  LeaderboardEntry,
+  Match,
+  MatchInput,
+  PlayerRating,
+} from "@/api/generated/types.gen";
 
-export type PreviewData = {
+type PreviewData = {
+  competition: Competition;
   ratings: PlayerRating[];
   laterMatchCount: number;
   /** Empty when the ranks after this match cannot be known without a replay. */
@@ -20,7 +33,7 @@ function hasSameTimeAndPlayers(original: Match, match: MatchInput): boolean {
   );
 }
 
-/** Bypasses the cache, since a preview from stale ratings would differ from what is saved. */
+/** Bypasses the cache, since a preview from stale data would differ from what is saved. */
 export async function fetchPreviewData(
   competitionId: string,
   match: MatchInput,
@@ -28,7 +41,8 @@ export async function fetchPreviewData(
 ): Promise<PreviewData> {
   const path = { competitionId };
   const playerIds = getParticipantIds(match);
-  const [{ data: ratings }, { data: leaderboard }, { data: recentMatches }] = await Promise.all([
+  const [competition, ratings, leaderboard, recentMatches] = await Promise.all([
+    getCompetition({ path }),
     getRatings({
       path,
       query: {
@@ -41,13 +55,14 @@ export async function fetchPreviewData(
     listMatches({ path, query: { playerId: playerIds[0] } }),
   ]);
 
-  const { laterMatchCount } = ratings;
+  const { laterMatchCount } = ratings.data;
   const hasRanks = laterMatchCount === 0 && (!original || hasSameTimeAndPlayers(original, match));
   return {
-    ratings: ratings.items,
+    competition: competition.data,
+    ratings: ratings.data.items,
     laterMatchCount,
-    leaderboard: hasRanks ? leaderboard.items : [],
-    recentMatches: recentMatches.items.filter(({ id }) => id !== original?.id),
+    leaderboard: hasRanks ? leaderboard.data.items : [],
+    recentMatches: recentMatches.data.items.filter(({ id }) => id !== original?.id),
   };
 }
 

@@ -3,7 +3,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import type { Match, MatchInput } from "@/api/generated/types.gen";
 import { isStruckThrough } from "@/features/matches/matchTexts";
 
-const duplicateWindowMinutes = 10;
+const DUPLICATE_WINDOW_MINUTES = 10;
 
 type ComparedSide = { playerIds: string[]; placement: number; score: number | null };
 
@@ -39,7 +39,7 @@ export function findDuplicate(
     (match) =>
       !isStruckThrough(match) &&
       match.enteredBy.playerId !== ownPlayerId &&
-      differenceInMinutes(now, match.createdAt) < duplicateWindowMinutes &&
+      differenceInMinutes(now, match.createdAt) < DUPLICATE_WINDOW_MINUTES &&
       hasSameResult(match, input),
   );
 }

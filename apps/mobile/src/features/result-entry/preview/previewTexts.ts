@@ -1,13 +1,12 @@
 import { getDisplayedChange } from "@laurel/core";
 import { formatFirstNames, sortByPlacement } from "@/features/matches/matchTexts";
 import { formatCount, formatPercent } from "@/format/numbers";
-
 import type { PreviewSide } from "./computePreview";
 
-export type PreviewHighlight = { change: number; caption: string };
+type PreviewHighlight = { change: number; caption: string };
 
 // Within this distance of 50%, neither side counts as the favourite.
-const evenMargin = 0.025;
+const EVEN_MARGIN = 0.025;
 
 function getSideChange({ members: [member] }: PreviewSide): number {
   return member ? getDisplayedChange(member.before.rating, member.after.rating) : 0;
@@ -31,7 +30,7 @@ export function getPreviewHighlight(sides: PreviewSide[]): PreviewHighlight {
       return `Ahead of ${formatCount(sides.length - 1, side.members.length > 1 ? "team" : "other")}.`;
     }
     const chance = `the ratings gave ${name} ${formatPercent(side.winProbability)}.`;
-    if (Math.abs(side.winProbability - 0.5) < evenMargin) return `An even match: ${chance}`;
+    if (Math.abs(side.winProbability - 0.5) < EVEN_MARGIN) return `An even match: ${chance}`;
     if (isShared) return `The underdog gains: ${chance}`;
     return `${side.winProbability < 0.5 ? "An upset" : "As expected"}: ${chance}`;
   }
