@@ -11,7 +11,7 @@ import { setOnline } from "../support/network";
 import { renderApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";
 
-const acceptLabel = "Accept Office Table Tennis";
+const ACCEPT_LABEL = "Accept Office Table Tennis";
 
 /** Opens the invitations of a user who was invited onto the player Ada. */
 async function openInvitation() {
@@ -19,7 +19,7 @@ async function openInvitation() {
   const invitee = await createUser({ displayName: "Ada Okafor" });
   const invitation = await inviteUser(ladder.owner, ladder.competition, invitee, ladder.ada.id);
   const app = await renderApp(invitee, "/invitations");
-  await screen.findByRole("button", { name: acceptLabel });
+  await screen.findByRole("button", { name: ACCEPT_LABEL });
   return { ...ladder, invitation, app };
 }
 
@@ -45,7 +45,7 @@ describe("an invitation", () => {
   it("opens the competition when the only one is accepted", async () => {
     const { app, competition } = await openInvitation();
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
     await screen.findByRole("tab", { name: "Leaderboard" });
     expect(app.getPathname()).toBe(`/competitions/${competition.id}/leaderboard`);
@@ -58,10 +58,24 @@ describe("an invitation", () => {
     await inviteUser(owner, await createCompetition(owner, { name: "Chess" }), invitee);
     await renderApp(invitee, "/invitations");
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
     await screen.findByText("You joined Office Table Tennis");
     expect(screen.getByRole("button", { name: "Accept Chess" })).toBeOnTheScreen();
+  });
+
+  it("clears the badge on Competitions when the answer arrives after going back", async () => {
+    const { owner, competition } = await createLadder();
+    const invitee = await createUser();
+    await inviteUser(owner, competition, invitee);
+    await renderApp(invitee, "/");
+    await pressButton(/^Invitations, 1/);
+    await setFault({ kind: "delay", method: "POST", delayMs: 1000 });
+    await pressButton(ACCEPT_LABEL);
+
+    await pressButton("Back");
+
+    expect(await screen.findByRole("button", { name: "Invitations" })).toBeOnTheScreen();
   });
 
   it("disappears when declined", async () => {
@@ -77,9 +91,9 @@ describe("an invitation", () => {
     await openInvitation();
     await setFault({ kind: "delay", method: "POST" });
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
-    expect(await screen.findByRole("button", { name: acceptLabel, busy: true })).toBeDisabled();
+    expect(await screen.findByRole("button", { name: ACCEPT_LABEL, busy: true })).toBeDisabled();
     expect(screen.getByRole("button", { name: /^Decline/ })).toBeDisabled();
     await screen.findByRole("tab", { name: "Leaderboard" });
   });
@@ -87,7 +101,7 @@ describe("an invitation", () => {
   it("is accepted on Retry after the first response was lost", async () => {
     await openInvitation();
     await setFault({ kind: "unreachable", method: "POST", afterHandling: true });
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
     await screen.findByRole("button", { name: "Retry" });
     await clearFault();
 
@@ -101,7 +115,7 @@ describe("an invitation", () => {
 
     setOnline(false);
 
-    expect(screen.getByRole("button", { name: acceptLabel })).toBeDisabled();
+    expect(screen.getByRole("button", { name: ACCEPT_LABEL })).toBeDisabled();
     expect(screen.getByRole("button", { name: /^Decline/ })).toBeDisabled();
   });
 });
@@ -113,17 +127,17 @@ describe("accepting after a change elsewhere", () => {
     const { id: invitationId } = await inviteUser(owner, competition, otherUser, ada.id);
     await acceptInvitation({ client: otherUser.client, path: { invitationId } });
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
     expect(await screen.findByRole("alert")).toHaveTextContent(/Someone else has joined as Ada/);
-    expect(screen.getByRole("button", { name: acceptLabel })).toBeDisabled();
+    expect(screen.getByRole("button", { name: ACCEPT_LABEL })).toBeDisabled();
   });
 
   it("drops the invitation to a deleted competition, and says why", async () => {
     const { owner, competition } = await openInvitation();
     await deleteCompetition({ client: owner.client, path: { competitionId: competition.id } });
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
     expect(await screen.findByText("No invitations")).toBeOnTheScreen();
     expect(screen.getByText("Office Table Tennis no longer exists")).toBeOnTheScreen();
@@ -137,7 +151,7 @@ describe("accepting after a change elsewhere", () => {
       body: { archived: true },
     });
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
     expect(await screen.findByText("Office Table Tennis has been archived")).toBeOnTheScreen();
   });
@@ -146,7 +160,7 @@ describe("accepting after a change elsewhere", () => {
     const { owner, invitation } = await openInvitation();
     await revokeInvitation({ client: owner.client, path: { invitationId: invitation.id } });
 
-    await pressButton(acceptLabel);
+    await pressButton(ACCEPT_LABEL);
 
     expect(await screen.findByText("This invitation has been withdrawn")).toBeOnTheScreen();
   });

@@ -26,7 +26,7 @@ export function InvitationSummary({ invitation }: { invitation: Invitation }): R
           {joinDetails(
             SYSTEM_LABELS[competition.system],
             competition.mode === "team" && "teams",
-            `@${inviter.username}`,
+            `by @${inviter.username}`,
             formatRelativeDay(createdAt),
           )}
         </Text>

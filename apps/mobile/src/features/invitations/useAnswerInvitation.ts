@@ -1,13 +1,14 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 import type { ApiError } from "@/api/ApiError";
+import { listInvitationsQueryKey } from "@/api/generated/@tanstack/react-query.gen";
 import { acceptInvitation, declineInvitation } from "@/api/generated/sdk.gen";
 import type { Invitation } from "@/api/generated/types.gen";
 import { invalidateCompetition } from "@/api/invalidateCompetition";
 import { showErrorToast, showSuccessToast } from "@/ui/Toast";
 
-const requestsByAnswer = { accept: acceptInvitation, decline: declineInvitation };
+const REQUESTS_BY_ANSWER = { accept: acceptInvitation, decline: declineInvitation };
 
-type Answer = keyof typeof requestsByAnswer;
+type Answer = keyof typeof REQUESTS_BY_ANSWER;
 
 type InvitationAnswer = {
   sendAnswer: (answer: Answer) => void;
@@ -31,8 +32,12 @@ export function useAnswerInvitation(
   const queryClient = useQueryClient();
   const { mutate, variables, isPending, error } = useMutation({
     mutationFn: (answer: Answer) =>
-      requestsByAnswer[answer]({ path: { invitationId: invitation.id } }),
-    onSuccess: () => void invalidateCompetition(queryClient, invitation.competitionId),
+      REQUESTS_BY_ANSWER[answer]({ path: { invitationId: invitation.id } }),
+    // Unlike the callbacks below, this also runs once the screen has been left.
+    onSuccess: () => {
+      void invalidateCompetition(queryClient, invitation.competitionId);
+      void queryClient.invalidateQueries({ queryKey: listInvitationsQueryKey() });
+    },
   });
 
   function sendAnswer(answer: Answer): void {
