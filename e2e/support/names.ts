@@ -1,9 +1,9 @@
-export interface Names {
+export type Names = {
   competition: string;
   /** The signed-in user's display name. */
   user: string;
   players: [string, string, string, string, string, string];
-}
+};
 
 export const ORDINARY_NAMES: Names = {
   competition: "Office Table Tennis",

@@ -3,15 +3,15 @@ import { test as base, expect, type Page } from "@playwright/test";
 import type { TestUser } from "./factories";
 import { LONG_NAMES, ORDINARY_NAMES, type Names } from "./names";
 
-export interface TestOptions {
+export type TestOptions = {
   hasLongNames: boolean;
-}
+};
 
-interface TestFixtures {
+type TestFixtures = {
   names: Names;
   /** A page with storage of its own, for a second user. */
   secondPage: Page;
-}
+};
 
 export { expect };
 

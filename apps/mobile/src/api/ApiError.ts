@@ -7,14 +7,14 @@ export type ApiErrorKind =
   | "conflict"
   | "refusal";
 
-interface ApiErrorFields {
+type ApiErrorFields = {
   kind: ApiErrorKind;
   message: string;
   detail: string;
   status?: number;
   code?: string;
   fieldErrors?: Record<string, string>;
-}
+};
 
 /** Any failed API call. `message` is written for users, `detail` for developers. */
 export class ApiError extends Error {

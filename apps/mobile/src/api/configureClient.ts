@@ -4,12 +4,12 @@ import type { ResolvedRequestOptions } from "./generated/client";
 import { client } from "./generated/client.gen";
 import { parseErrorResponse } from "./parseErrorResponse";
 
-interface ClientOptions {
+type ClientOptions = {
   baseUrl: string;
   getToken: () => string | undefined;
   /** Called when the server rejects the current token. */
   onSessionRejected: () => void;
-}
+};
 
 /** The client's own validation would throw a SyntaxError or ZodError past the error interceptor. */
 async function validateResponse(

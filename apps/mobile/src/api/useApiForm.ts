@@ -10,21 +10,21 @@ import { useState } from "react";
 import type { ZodType } from "zod";
 import { ApiError } from "./ApiError";
 
-interface ApiFormOptions<Values, Input> {
+type ApiFormOptions<Values, Input> = {
   initialValues: Values;
   /** Validates the values. Its output is what `onSubmit` receives. */
   schema: ZodType<Input>;
   onSubmit: (input: Input, helpers: FormikHelpers<Values>) => Promise<unknown> | void;
   enableReinitialize?: boolean;
-}
+};
 
-export interface ApiForm<Values extends FormikValues> {
+export type ApiForm<Values extends FormikValues> = {
   form: ReturnType<typeof useFormik<Values>>;
   /** For the button, the return key and Retry. Does nothing during a submission. */
   submit: () => void;
   /** The last submission's failure, unless it is shown beside the fields. */
   submitError: ApiError | null;
-}
+};
 
 function validateValues<Values>(schema: ZodType, values: Values): FormikErrors<Values> {
   let errors: FormikErrors<Values> = {};

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
 import { Button } from "./Button";
-import { Notice } from "./Notice";
 import { Sheet } from "./Sheet";
 
 type ConfirmSheetProps = {
@@ -13,8 +12,6 @@ type ConfirmSheetProps = {
   isDestructive?: boolean;
   isLoading?: boolean;
   requiresConnection?: boolean;
-  /** Why the last attempt failed. */
-  error?: string;
   children?: ReactNode;
 };
 
@@ -28,7 +25,6 @@ export function ConfirmSheet({
   isDestructive = false,
   isLoading = false,
   requiresConnection = true,
-  error,
   children,
 }: ConfirmSheetProps): ReactElement {
   return (
@@ -51,7 +47,6 @@ export function ConfirmSheet({
       }
     >
       {children}
-      {error !== undefined && <Notice tone="error" message={error} onRetry={onConfirm} />}
     </Sheet>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { createThemedStyles, spacing } from "@/theme";
+import { ColorSchemeContext, createThemedStyles, spacing } from "@/theme";
 import { OfflineBanner } from "./OfflineBanner";
 
 type ScreenProps = {
@@ -32,8 +32,11 @@ export function Screen({
         { paddingLeft: insets.left, paddingRight: insets.right, paddingBottom: insets.bottom },
       ]}
     >
-      <View style={[hasPanelTop && styles.panelTop, { height: insets.top }]} />
-      <OfflineBanner />
+      <View style={[hasPanelTop && styles.panelTop, { paddingTop: insets.top }]}>
+        <ColorSchemeContext value={hasPanelTop ? "dark" : null}>
+          <OfflineBanner />
+        </ColorSchemeContext>
+      </View>
       {header}
       <View style={styles.body}>{children}</View>
       {footer ? (

@@ -46,6 +46,16 @@ describe("profile", () => {
     await waitFor(() => expect(screen.queryByLabelText("Display name")).toBeNull());
   });
 
+  it("keeps the name when the edit is cancelled", async () => {
+    await renderApp(await createUser(), "/account");
+    await pressButton(/Edit name and username/);
+    await fillField("Display name", "Maya Lin");
+
+    await pressButton("Cancel");
+
+    expect(await screen.findByText("Maya Chen")).toBeOnTheScreen();
+  });
+
   it("shows a taken username beside its field", async () => {
     const otherUser = await createUser();
     await renderApp(await createUser(), "/account");

@@ -14,12 +14,12 @@ import type {
 
 // These create data through the API at TEST_API_URL. The end-to-end tests use them too.
 
-export interface TestUser extends User {
+export type TestUser = User & {
   password: string;
   session: Session;
   /** Pass it to any SDK function to call the API as this user. */
   client: Client;
-}
+};
 
 export const DEFAULT_PASSWORD = "correct horse battery";
 
@@ -137,12 +137,12 @@ export function submitWin(
   return submitMatch(user, competition, { sides, playedAt });
 }
 
-interface Ladder {
+type Ladder = {
   owner: TestUser;
   competition: Competition;
   ada: Player;
   ben: Player;
-}
+};
 
 /** Creates an owner (Maya Chen) and her competition, with the unlinked players Ada and Ben. */
 export async function createLadder(overrides: Partial<CompetitionInput> = {}): Promise<Ladder> {

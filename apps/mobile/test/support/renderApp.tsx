@@ -9,9 +9,9 @@ import type { TestUser } from "./factories";
 import "./lifecycle";
 import { createTestServices } from "./services";
 
-export interface RenderedApp {
+export type RenderedApp = {
   getPathname: () => string;
-}
+};
 
 /** Starts the app at `url`, signed in as `user` or with whatever session is stored. */
 export async function renderApp(

@@ -5,7 +5,7 @@ import { createInterface } from "node:readline";
 import { z } from "zod";
 import { getTestApiUrl } from "./factories";
 
-export interface Fault {
+export type Fault = {
   kind: "delay" | "timeout" | "unreachable" | "invalid" | "401" | "409" | "500";
   method?: "GET" | "POST" | "PATCH" | "DELETE";
   /** A regular expression that the request's path must match. */
@@ -13,7 +13,7 @@ export interface Fault {
   delayMs?: number;
   /** Serves the request, and fails only its response. */
   afterHandling?: boolean;
-}
+};
 
 /** Starts the in-memory server, sets TEST_API_URL, and returns the function that stops it. */
 export async function startServer(): Promise<() => Promise<void>> {

@@ -1,9 +1,9 @@
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
-import { stackProps } from "@/features/shell/stackProps";
+import { STACK_PROPS } from "@/features/shell/stackProps";
 
 export const unstable_settings = { anchor: "sign-in" };
 
 export default function SignedOutLayout(): ReactElement {
-  return <Stack {...stackProps} />;
+  return <Stack {...STACK_PROPS} />;
 }

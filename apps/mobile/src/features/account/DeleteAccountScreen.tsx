@@ -1,16 +1,14 @@
 import { LIMITS } from "@laurel/core";
-import { useMutation, useQuery } from "@tanstack/react-query";
+import { useQuery } from "@tanstack/react-query";
 import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import UserX from "lucide-react-native/icons/user-x";
 import { useState, type ReactElement } from "react";
-import {
-  listCompetitionsOptions,
-  requestDeletionMutation,
-} from "@/api/generated/@tanstack/react-query.gen";
+import { listCompetitionsOptions } from "@/api/generated/@tanstack/react-query.gen";
+import { requestDeletion } from "@/api/generated/sdk.gen";
 import { endSession } from "@/features/auth/session";
 import { formatCount } from "@/format/numbers";
 import { Button } from "@/ui/Button";
-import { ConfirmSheet } from "@/ui/ConfirmSheet";
+import { ConfirmRequestSheet } from "@/ui/ConfirmRequestSheet";
 import { FullBleed } from "@/ui/FullBleed";
 import { Header } from "@/ui/Header";
 import { QueryFallback } from "@/ui/QueryFallback";
@@ -21,13 +19,16 @@ import { Skeleton, SkeletonRows } from "@/ui/Skeleton";
 import { Fact } from "./Fact";
 import { OwnedCompetitions } from "./OwnedCompetitions";
 
-const header = <Header largeTitle="Delete account" />;
+async function deleteAccount(): Promise<void> {
+  await requestDeletion();
+  endSession("deletionRequested");
+}
 
 function describeDeletion(ownedCount: number): string {
   const subject =
     ownedCount === 0
       ? "Your account"
-      : `Your account and the ${formatCount(ownedCount, "competition", "competitions")} you own`;
+      : `Your account and the ${formatCount(ownedCount, "competition")} you own`;
   return `${subject} will be deleted in ${LIMITS.deletionGraceDays} days. After that, nothing can be restored.`;
 }
 
@@ -48,29 +49,28 @@ function Consequences(): ReactElement {
   );
 }
 
-const skeleton = (
-  <ScrollContent>
-    <Consequences />
-    <FullBleed>
-      <Skeleton>
-        <SkeletonRows rowCount={2} leadingSize={22} />
-      </Skeleton>
-    </FullBleed>
-  </ScrollContent>
-);
+function DeletionSkeleton(): ReactElement {
+  return (
+    <ScrollContent>
+      <Consequences />
+      <FullBleed>
+        <Skeleton>
+          <SkeletonRows rowCount={2} leadingSize={22} />
+        </Skeleton>
+      </FullBleed>
+    </ScrollContent>
+  );
+}
 
 export function DeleteAccountScreen(): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const competitions = useQuery(listCompetitionsOptions());
-  const deletion = useMutation({
-    ...requestDeletionMutation(),
-    onSuccess: () => endSession("deletionRequested"),
-  });
+  const header = <Header largeTitle="Delete account" />;
 
   if (!competitions.data) {
     return (
       <Screen header={header}>
-        <QueryFallback query={competitions} skeleton={skeleton} />
+        <QueryFallback query={competitions} skeleton={<DeletionSkeleton />} />
       </Screen>
     );
   }
@@ -94,19 +94,14 @@ export function DeleteAccountScreen(): ReactElement {
         {ownedCompetitions.length > 0 && <OwnedCompetitions competitions={ownedCompetitions} />}
       </ScrollContent>
       {isConfirming && (
-        <ConfirmSheet
+        <ConfirmRequestSheet
           title="Delete your account?"
           message={describeDeletion(ownedCompetitions.length)}
           confirmLabel="Delete account"
           cancelLabel="Keep it"
           isDestructive
-          isLoading={deletion.isPending}
-          error={deletion.error?.message}
-          onConfirm={() => deletion.mutate({})}
-          onClose={() => {
-            setIsConfirming(false);
-            deletion.reset();
-          }}
+          onConfirm={deleteAccount}
+          onClose={() => setIsConfirming(false)}
         />
       )}
     </Screen>

@@ -13,8 +13,7 @@ import {
 import { displayNameSchema, usernameSchema } from "@/features/auth/fieldSchemas";
 import { updateSessionUser } from "@/features/auth/session";
 import { bindTextField } from "@/ui/bindTextField";
-import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/Sheet";
+import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { showSuccessToast } from "@/ui/Toast";
@@ -57,15 +56,19 @@ function ProfileForm({ user, onClose }: EditProfileSheetProps): ReactElement {
         onSubmitEditing={submit}
       />
       <SubmitErrorNotice error={submitError} onRetry={submit} />
-      <Button label="Save" isLoading={form.isSubmitting} requiresConnection onPress={submit} />
+      <FormSheetButtons
+        form={form}
+        submitButton={{ label: "Save", onPress: submit }}
+        onCancel={onClose}
+      />
     </>
   );
 }
 
 export function EditProfileSheet(props: EditProfileSheetProps): ReactElement {
   return (
-    <Sheet title="Name and username" onClose={props.onClose}>
+    <FormSheet title="Name and username" onClose={props.onClose}>
       <ProfileForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -21,7 +21,7 @@ export function OwnedCompetitions({ competitions }: { competitions: Competition[
             variant="person"
             title={name}
             subtitle={joinDetails(
-              formatCount(playerCount, "player", "players"),
+              formatCount(playerCount, "player"),
               formatCount(matchCount, "match", "matches"),
             )}
             accessibilityLabel={`Transfer ${name}`}

@@ -4,8 +4,7 @@ import { z } from "zod";
 import { signInWithGoogle } from "@/api/generated/sdk.gen";
 import { useApiForm } from "@/api/useApiForm";
 import { bindTextField } from "@/ui/bindTextField";
-import { Button } from "@/ui/Button";
-import { Sheet } from "@/ui/Sheet";
+import { FormSheet, FormSheetButtons } from "@/ui/FormSheet";
 import { SubmitErrorNotice } from "@/ui/SubmitErrorNotice";
 import { TextField } from "@/ui/TextField";
 import { AlternativeLink } from "./AlternativeLink";
@@ -42,11 +41,10 @@ function LinkGoogleForm({ idToken, onClose }: LinkGoogleSheetProps): ReactElemen
         onSubmitEditing={submit}
       />
       <SubmitErrorNotice error={submitError} onRetry={submit} />
-      <Button
-        label="Link and sign in"
-        isLoading={form.isSubmitting}
-        requiresConnection
-        onPress={submit}
+      <FormSheetButtons
+        form={form}
+        submitButton={{ label: "Link", accessibilityLabel: "Link and sign in", onPress: submit }}
+        onCancel={onClose}
       />
       <AlternativeLink question="Don’t know it?" label="Reset it" onPress={openPasswordReset} />
     </>
@@ -55,12 +53,12 @@ function LinkGoogleForm({ idToken, onClose }: LinkGoogleSheetProps): ReactElemen
 
 export function LinkGoogleSheet(props: LinkGoogleSheetProps): ReactElement {
   return (
-    <Sheet
+    <FormSheet
       title="Link Google to your account"
       message="This address already has a Laurel account. Enter its password once, and Google will sign you in from then on."
       onClose={props.onClose}
     >
       <LinkGoogleForm {...props} />
-    </Sheet>
+    </FormSheet>
   );
 }

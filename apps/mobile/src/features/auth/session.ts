@@ -7,12 +7,12 @@ import { queryClient } from "@/api/queryClient";
 import type { Services } from "@/services/types";
 import { readSession, writeSession } from "./sessionStorage";
 
-interface SessionState {
+type SessionState = {
   isLoaded: boolean;
   session: Session | null;
   /** Why the last session ended, when the user did not simply sign out. */
   endReason: "expired" | "deletionRequested" | null;
-}
+};
 
 export const useSessionStore = create<SessionState>(() => ({
   isLoaded: false,

@@ -5,7 +5,7 @@ import { getPersistOptions } from "@/api/offlineCache";
 import { queryClient } from "@/api/queryClient";
 import { useSessionStore } from "@/features/auth/session";
 import { useSyncCurrentUser } from "@/features/auth/useSyncCurrentUser";
-import { stackProps } from "./stackProps";
+import { STACK_PROPS } from "./stackProps";
 import { usePrefetchCompetitions } from "./usePrefetchCompetitions";
 
 // These slide up as cards. A native modal would cover the toasts on iOS.
@@ -21,7 +21,7 @@ function SignedInStack(): ReactElement {
   usePrefetchCompetitions();
   return (
     <Stack
-      {...stackProps}
+      {...STACK_PROPS}
       screenOptions={({ route }) => ({
         headerShown: false,
         animation: FORM_ROUTE_NAMES.includes(route.name) ? "slide_from_bottom" : "default",

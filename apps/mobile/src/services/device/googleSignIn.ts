@@ -2,10 +2,10 @@ import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { Platform } from "react-native";
 import type { GoogleSignIn } from "../types";
 
-interface GoogleClientIds {
+type GoogleClientIds = {
   webClientId: string | undefined;
   iosClientId: string | undefined;
-}
+};
 
 export function createGoogleSignIn({
   webClientId,
