@@ -1,9 +1,12 @@
-import type { ReactElement, ReactNode } from "react";
+import { createContext, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ColorSchemeContext, createThemedStyles, spacing } from "@/theme";
 import { OfflineBanner } from "./OfflineBanner";
+
+/** The height of the empty safe area directly below a Screen's body. Zero above a footer. */
+export const BodyBottomInsetContext = createContext(0);
 
 type ScreenProps = {
   header?: ReactNode;
@@ -38,7 +41,9 @@ export function Screen({
         </ColorSchemeContext>
       </View>
       {header}
-      <View style={styles.body}>{children}</View>
+      <BodyBottomInsetContext value={footer ? 0 : insets.bottom}>
+        <View style={styles.body}>{children}</View>
+      </BodyBottomInsetContext>
       {footer ? (
         <KeyboardStickyView enabled={isFooterAboveKeyboard} offset={{ opened: insets.bottom }}>
           <View style={styles.footer}>{footer}</View>

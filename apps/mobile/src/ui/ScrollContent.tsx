@@ -1,10 +1,11 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { use, useState, type ReactElement, type ReactNode, type Ref } from "react";
 import { View, type StyleProp, type ViewStyle } from "react-native";
 import {
   KeyboardAwareScrollView,
   type KeyboardAwareScrollViewRef,
 } from "react-native-keyboard-controller";
 import { createThemedStyles, spacing } from "@/theme";
+import { BodyBottomInsetContext } from "./Screen";
 import { useRefreshControl } from "./useRefreshControl";
 
 // Keeps the focused field and its error clear of the footer, which sits on top of the keyboard.
@@ -27,8 +28,12 @@ export function ScrollContent({
   const styles = useStyles();
   const [isScrolled, setIsScrolled] = useState(false);
   const refreshControl = useRefreshControl(onRefresh);
+  // The content scrolls under the home indicator, and comes to rest above it.
+  const bottomInset = use(BodyBottomInsetContext);
+  const paddingBottom = spacing.xl + bottomInset;
+
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, { marginBottom: -bottomInset }]}>
       <KeyboardAwareScrollView
         ref={ref}
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > spacing.xs)}
@@ -36,7 +41,7 @@ export function ScrollContent({
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="interactive"
         refreshControl={refreshControl}
-        contentContainerStyle={[styles.content, contentStyle]}
+        contentContainerStyle={[styles.content, { paddingBottom }, contentStyle]}
       >
         {children}
       </KeyboardAwareScrollView>
@@ -59,6 +64,5 @@ const useStyles = createThemedStyles((colors) => ({
     gap: spacing.lg,
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.md,
-    paddingBottom: spacing.xl,
   },
 }));

@@ -2,14 +2,16 @@ import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 import { spacing } from "@/theme";
 import { Text } from "@/ui/Text";
+import { useIsNarrow } from "@/ui/useIsNarrow";
 import { Wreath } from "@/ui/Wreath";
 
 const LETTER_SPACING = 7;
 
 export function Wordmark(): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <View style={styles.wordmark}>
-      <Wreath size={116} symbol="L" />
+      <Wreath size={isNarrow ? 76 : 116} symbol="L" />
       <Text role="heading" aria-label="Laurel" variant="title" style={styles.name}>
         LAUREL
       </Text>
