@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { deleteCompetition, updateCompetition } from "@/api/generated/sdk.gen";
 import type { Competition } from "@/api/generated/types.gen";
-import { pressButton } from "../support/actions";
-import { pressControl } from "../support/pressControl";
+import { pressButton, pressControl, pullToRefresh } from "../support/actions";
 import {
   addMember,
   createCompetition,
@@ -12,7 +11,6 @@ import {
   type TestUser,
 } from "../support/factories";
 import { setOnline } from "../support/network";
-import { pullToRefresh } from "../support/pullToRefresh";
 import { renderApp, type RenderedApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";
 

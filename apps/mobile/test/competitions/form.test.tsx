@@ -1,8 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { listCompetitions, listInvitations, updateCompetition } from "@/api/generated/sdk.gen";
 import type { Competition } from "@/api/generated/types.gen";
-import { fillField, pressButton } from "../support/actions";
-import { pressControl } from "../support/pressControl";
+import { fillField, pressButton, pressControl } from "../support/actions";
 import {
   addMember,
   createLadder,

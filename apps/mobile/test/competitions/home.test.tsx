@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { updateCompetition } from "@/api/generated/sdk.gen";
-import { pressButton } from "../support/actions";
+import { pressButton, pullToRefresh } from "../support/actions";
 import {
   addMember,
   createCompetition,
@@ -10,7 +10,6 @@ import {
   submitWin,
 } from "../support/factories";
 import { setOnline } from "../support/network";
-import { pullToRefresh } from "../support/pullToRefresh";
 import { renderApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";
 

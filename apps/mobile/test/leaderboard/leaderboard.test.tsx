@@ -4,11 +4,9 @@ import { getLeaderboard } from "@/api/generated/sdk.gen";
 import type { Competition } from "@/api/generated/types.gen";
 import { invalidateCompetition } from "@/api/invalidateCompetition";
 import { queryClient } from "@/api/queryClient";
-import { pressButton } from "../support/actions";
-import { pressControl } from "../support/pressControl";
+import { pressButton, pressControl, pullToRefresh } from "../support/actions";
 import { addPlayer, createLadder, submitWin, type TestUser } from "../support/factories";
 import { setOnline } from "../support/network";
-import { pullToRefresh } from "../support/pullToRefresh";
 import { renderApp, type RenderedApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";
 

@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { approveMatch, correctMatch, deleteCompetition, voidMatch } from "@/api/generated/sdk.gen";
-import { fillField, pressButton } from "../support/actions";
-import { findButton } from "../support/findButton";
+import { fillField, findButton, pressButton } from "../support/actions";
 import { setOnline } from "../support/network";
 import { renderApp } from "../support/renderApp";
 import { clearFault, setFault } from "../support/server";

@@ -1,12 +1,15 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { FlatList } from "react-native";
 import { rejectMatch, submitMatchBatch, updateCompetition } from "@/api/generated/sdk.gen";
-import { fillField, pressButton } from "../support/actions";
+import {
+  fillField,
+  findButton,
+  pressButton,
+  pressControl,
+  pullToRefresh,
+} from "../support/actions";
 import { addPlayer, createLadder, submitMatch, submitWin } from "../support/factories";
-import { findButton } from "../support/findButton";
 import { setOnline } from "../support/network";
-import { pressControl } from "../support/pressControl";
-import { pullToRefresh } from "../support/pullToRefresh";
 import { clearFault, setFault } from "../support/server";
 import { createConfirmedMatch, createPendingMatch, openMatches } from "./matchActions";
 

@@ -1,7 +1,6 @@
 import type { Competition } from "@/api/generated/types.gen";
-import { pressButton } from "../support/actions";
+import { pressButton, pressControl } from "../support/actions";
 import type { TestUser } from "../support/factories";
-import { pressControl } from "../support/pressControl";
 import { renderApp, type RenderedApp } from "../support/renderApp";
 
 export function openForm(

@@ -1,10 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { listMatches, updateCompetition, updatePlayer } from "@/api/generated/sdk.gen";
-import { fillField, pressButton } from "../support/actions";
+import { fillField, findButton, pressButton, pressControl } from "../support/actions";
 import { addMember, createLadder, submitMatch, submitWin } from "../support/factories";
-import { findButton } from "../support/findButton";
 import { setOnline } from "../support/network";
-import { pressControl } from "../support/pressControl";
 import { clearFault, setFault, type Fault } from "../support/server";
 import { chooseWin, openForm, saveResult } from "./formActions";
 
