@@ -19,6 +19,12 @@ jest.mock(
 );
 jest.mock("expo-crypto", () => ({ randomUUID: () => globalThis.crypto.randomUUID() }));
 
+// jest-expo's mock of the native module lacks the function behind this one.
+jest.mock("expo-haptics", () => ({
+  ...jest.requireActual<object>("expo-haptics"),
+  performAndroidHapticsAsync: jest.fn(),
+}));
+
 // These read the app's manifest, which only a build has.
 jest.mock("expo-linking", () => ({
   ...jest.requireActual<object>("expo-linking"),
