@@ -36,6 +36,7 @@ export default defineConfig<TestOptions>({
   },
   projects: [
     { name: "acceptance", testDir: "acceptance" },
+    { name: "bench", testDir: "bench" },
     { name: "screens-light", testDir: "screens" },
     { name: "screens-dark", testDir: "screens", use: { colorScheme: "dark" } },
     {
