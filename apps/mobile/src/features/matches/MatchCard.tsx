@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     alignItems: "center",
     pointerEvents: "box-none",
   },
-  caption: { flex: 1, pointerEvents: "none" },
+  caption: { flex: 1, paddingVertical: spacing.sm, pointerEvents: "none" },
   status: { pointerEvents: "none" },
   body: { gap: spacing.xs, pointerEvents: "none" },
   nextTeam: { paddingTop: spacing.sm },
