@@ -39,7 +39,7 @@ CREATE TABLE "matches" (
 	"seq" integer NOT NULL,
 	"revision" integer NOT NULL,
 	"status" "match_status" NOT NULL,
-	"sides" jsonb NOT NULL,
+	"sides" json NOT NULL,
 	"score_order" "score_order",
 	"input_hash" text NOT NULL,
 	"corrected_match_id" uuid,

@@ -59,7 +59,7 @@ async function requireNoTeamMatch(transaction: Transaction, competitionId: strin
       and(
         eq(matches.competitionId, competitionId),
         inArray(matches.status, ["pending", "confirmed"]),
-        sql`jsonb_path_exists(${matches.sides}, 'strict $[*] ? (@.playerIds.size() > 1)')`,
+        sql`jsonb_path_exists(${matches.sides}::jsonb, 'strict $[*] ? (@.playerIds.size() > 1)')`,
       ),
     )
     .limit(1);

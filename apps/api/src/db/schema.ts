@@ -16,6 +16,7 @@ import {
   foreignKey,
   index,
   integer,
+  json,
   jsonb,
   pgEnum,
   pgTable,
@@ -192,8 +193,8 @@ export const matches = pgTable(
     /** A correction inherits `seq` and increments this. */
     revision: integer().notNull(),
     status: matchStatus().notNull(),
-    /** Immutable. Embedded so that a replay reads one table without joins. */
-    sides: jsonb().$type<MatchSide[]>().notNull(),
+    /** Immutable. Embedded, and as json, so that a replay reads it without a join or a conversion. */
+    sides: json().$type<MatchSide[]>().notNull(),
     scoreOrder: scoreOrder(),
     /** Tells a retried submit from a different match with the same id. */
     inputHash: text().notNull(),

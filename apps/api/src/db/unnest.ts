@@ -8,7 +8,7 @@ type PlainValue = string | number | null;
 export type UnnestedRows = {
   /** The comma-separated column names. */
   columnNames: SQL;
-  /** A set-returning call that yields the rows. */
+  /** A subquery that yields the rows. It needs an alias. */
   source: SQL;
 };
 
@@ -21,14 +21,15 @@ export function unnestRows<Key extends string>(
   keys: readonly Key[],
   rows: readonly Record<NoInfer<Key>, PlainValue>[],
 ): UnnestedRows {
-  const arrays = keys.map((key) => {
+  const columns = keys.map((key) => {
     // JSON and array literals differ only in their brackets, and this is the fastest serializer.
     const arrayLiteral = `{${JSON.stringify(rows.map((row) => row[key])).slice(1, -1)}}`;
-    return sql`${arrayLiteral}::${sql.raw(table[key].getSQLType())}[]`;
+    return sql`unnest(${arrayLiteral}::${sql.raw(table[key].getSQLType())}[])`;
   });
   const names = keys.map((key) => sql.identifier(toSnakeCase(key)));
   return {
     columnNames: sql.join(names, sql`, `),
-    source: sql`unnest(${sql.join(arrays, sql`, `)})`,
+    // In a select list, unnest streams its rows. In FROM, it would first copy them.
+    source: sql`(select ${sql.join(columns, sql`, `)})`,
   };
 }

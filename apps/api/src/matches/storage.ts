@@ -62,10 +62,10 @@ export async function insertMatches(
       returning *
     )
     insert into side_members (match_id, competition_id, player_id, side_index, placement, played_at, seq, revision)
-    select id, competition_id, player_id::uuid, side_number - 1, (side -> 'placement')::integer, played_at, seq, revision
+    select id, competition_id, player_id::uuid, side_number - 1, (side ->> 'placement')::integer, played_at, seq, revision
     from inserted,
-      jsonb_array_elements(sides) with ordinality as match_side (side, side_number),
-      jsonb_array_elements_text(side -> 'playerIds') as player_id`);
+      json_array_elements(sides) with ordinality as match_side (side, side_number),
+      json_array_elements_text(side -> 'playerIds') as player_id`);
 
   const confirmedCount = newMatches.filter((match) => match.status === "confirmed").length;
   await transaction

@@ -43,7 +43,7 @@ async function storeRatingChanges(
         transaction,
         sql`
         insert into rating_changes (competition_id, ${columnNames})
-        select ${competitionId}::uuid, * from ${source}`,
+        select ${competitionId}::uuid, * from ${source} as change`,
       );
     }
   } finally {
