@@ -19,12 +19,15 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (id) => clearInterval(Number(id)),
 });
 
-const serverStart = startServer();
+let stopServer: () => Promise<void>;
+
+beforeAll(async () => {
+  stopServer = await startServer();
+});
 
 beforeEach(async () => {
   // A real server answers at any moment, so the updates that follow cannot be wrapped in act().
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-  await serverStart;
   await clearFault();
   await clearOfflineCache();
   storedTokens.clear();
@@ -32,7 +35,4 @@ beforeEach(async () => {
   useNetworkStore.setState(useNetworkStore.getInitialState());
 });
 
-afterAll(async () => {
-  const stopServer = await serverStart;
-  await stopServer();
-});
+afterAll(() => stopServer());
