@@ -1,4 +1,4 @@
-import { useQuery } from "@tanstack/react-query";
+import { useQuery, type QueryKey } from "@tanstack/react-query";
 import { useEffect } from "react";
 import {
   getCompetitionOptions,
@@ -13,16 +13,23 @@ import { queryClient } from "@/api/queryClient";
 const MAX_COMPETITION_COUNT = 30;
 const STALE_TIME_MS = 5 * 60_000;
 
+/** A mounted screen fetches its own data. Repeating a failed fetch would make its error flicker. */
+function isObserved({ queryKey }: { queryKey: QueryKey }): boolean {
+  return queryClient.getQueryCache().find({ queryKey, type: "active" }) !== undefined;
+}
+
 async function prefetchCompetition(competitionId: string): Promise<void> {
   const path = { competitionId };
+  const staleTime = STALE_TIME_MS;
+  const competition = { ...getCompetitionOptions({ path }), staleTime };
+  const leaderboard = { ...getLeaderboardOptions({ path }), staleTime };
+  const players = { ...listPlayersOptions({ path }), staleTime };
+  const matches = { ...getMatchListOptions(competitionId), staleTime };
   await Promise.all([
-    queryClient.prefetchQuery({ ...getCompetitionOptions({ path }), staleTime: STALE_TIME_MS }),
-    queryClient.prefetchQuery({ ...getLeaderboardOptions({ path }), staleTime: STALE_TIME_MS }),
-    queryClient.prefetchQuery({ ...listPlayersOptions({ path }), staleTime: STALE_TIME_MS }),
-    queryClient.prefetchInfiniteQuery({
-      ...getMatchListOptions(competitionId),
-      staleTime: STALE_TIME_MS,
-    }),
+    isObserved(competition) ? null : queryClient.prefetchQuery(competition),
+    isObserved(leaderboard) ? null : queryClient.prefetchQuery(leaderboard),
+    isObserved(players) ? null : queryClient.prefetchQuery(players),
+    isObserved(matches) ? null : queryClient.prefetchInfiniteQuery(matches),
   ]);
 }
 
